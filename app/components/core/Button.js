@@ -1,0 +1,42 @@
+import { StyleSheet } from 'react-native'
+import { Button as PaperButton, useTheme } from 'react-native-paper'
+import { CORNER_RADIUS, MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, SPACING, TEXT_VARIANTS } from '../../style/tokens'
+import { Icon } from './Icon'
+
+const VARIANTS = {
+  primary: { mode: 'contained', buttonColor: 'primary', textColor: 'onPrimary' },
+  secondary: { mode: 'contained', buttonColor: 'surface', textColor: 'text' },
+  outlined: { mode: 'outlined', textColor: 'text' },
+  destructive: { mode: 'contained', buttonColor: 'error', textColor: 'onError' },
+  text: { mode: 'text', textColor: 'primary' },
+}
+
+/** `variant` is a key of VARIANTS. `onPress` is called without the press event. */
+export function Button({ label, variant = 'primary', icon, onPress, style, ...props }) {
+  const { colors } = useTheme()
+  const { mode, buttonColor, textColor } = VARIANTS[variant]
+
+  return (
+    <PaperButton
+      mode={mode}
+      buttonColor={colors[buttonColor]}
+      textColor={colors[textColor]}
+      icon={icon && (({ color }) => <Icon name={icon} size={20} color={color} />)}
+      onPress={() => onPress()}
+      maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      style={[styles.button, style]}
+      contentStyle={styles.content}
+      labelStyle={[styles.label, mode !== 'text' && !icon && styles.compactLabel]}
+      {...props}
+    >
+      {label}
+    </PaperButton>
+  )
+}
+
+const styles = StyleSheet.create({
+  button: { borderRadius: CORNER_RADIUS },
+  content: { minHeight: MIN_TOUCH_SIZE },
+  label: { ...TEXT_VARIANTS.bodyBold, flexShrink: 1 },
+  compactLabel: { marginHorizontal: SPACING.lg },
+})

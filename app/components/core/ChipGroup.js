@@ -1,0 +1,11 @@
+import { StyleSheet, View } from 'react-native'
+import { SPACING } from '../../style/tokens'
+
+/** Wraps Chips into rows. Their touch targets supply the vertical gap. */
+export function ChipGroup({ style, ...props }) {
+  return <View style={[styles.group, style]} {...props} />
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+})

@@ -1,0 +1,55 @@
+import { useEffect } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Keyboard, StyleSheet, View } from 'react-native'
+import { useKeyboardState } from 'react-native-keyboard-controller'
+import { Modal, Portal, useTheme } from 'react-native-paper'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { SPACING } from '../../style/tokens'
+
+/**
+ * The Paper modal behind Dialog and Sheet. It stays above the keyboard. Without `onDismiss` it cannot be dismissed.
+ * Its children render in a portal, outside the screen's navigation and form contexts.
+ */
+export function ModalSurface({ isVisible, title, onDismiss, isBottomAligned = false, style, children }) {
+  const { t } = useTranslation()
+  const { colors } = useTheme()
+  const insets = useSafeAreaInsets()
+  const keyboardHeight = useKeyboardState(state => (isVisible && state.isVisible ? state.height : 0))
+
+  useEffect(() => {
+    if (isVisible) Keyboard.dismiss()
+  }, [isVisible])
+
+  // A sheet's surface extends under the home indicator and the keyboard; a dialog is centered above them.
+  const bottomInset = Math.max(keyboardHeight, insets.bottom)
+  const wrapperStyle = isBottomAligned ? styles.bottomWrapper : [styles.centerWrapper, { marginBottom: bottomInset }]
+
+  return (
+    <Portal>
+      <Modal
+        visible={isVisible}
+        dismissable={Boolean(onDismiss)}
+        onDismiss={onDismiss}
+        overlayAccessibilityLabel={t('common.close')}
+        style={wrapperStyle}
+        contentContainerStyle={[styles.surface, { backgroundColor: colors.surfaceRaised }, style]}
+      >
+        <View
+          role='dialog'
+          aria-modal
+          aria-label={title}
+          style={[styles.content, isBottomAligned && { paddingBottom: bottomInset }]}
+        >
+          {children}
+        </View>
+      </Modal>
+    </Portal>
+  )
+}
+
+const styles = StyleSheet.create({
+  centerWrapper: { padding: SPACING.xl },
+  bottomWrapper: { justifyContent: 'flex-end', marginBottom: 0, paddingTop: SPACING.xxl },
+  surface: { width: '100%', maxWidth: 480, maxHeight: '100%', alignSelf: 'center' },
+  content: { flexGrow: 1, flexShrink: 1 },
+})
