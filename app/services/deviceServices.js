@@ -1,0 +1,34 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import Constants from 'expo-constants'
+import { randomUUID } from 'expo-crypto'
+import { Linking } from 'react-native'
+import PagerView from 'react-native-pager-view'
+import { openDatabase } from './database'
+import { DatePicker } from './DatePicker'
+import { fileSystem } from './fileSystem'
+import { haptics } from './haptics'
+import { imageEncoder } from './imageEncoder'
+import { imagePicker } from './imagePicker'
+import { createSplashScreen } from './splashScreen'
+import { systemAppearance } from './systemAppearance'
+import { useSystemLocales } from './useSystemLocales'
+
+/** Everything that the app needs from the phone. dev/ and test/ supply the same shape with stand-ins. */
+export function createDeviceServices() {
+  return {
+    appVersion: Constants.expoConfig.version,
+    createId: randomUUID,
+    DatePicker,
+    fileSystem,
+    haptics,
+    imageEncoder,
+    imagePicker,
+    keyValueStore: AsyncStorage,
+    openDatabase,
+    openSystemSettings: () => Linking.openSettings(),
+    Pager: PagerView,
+    splashScreen: createSplashScreen(),
+    systemAppearance,
+    useSystemLocales,
+  }
+}
