@@ -19,6 +19,12 @@ export const fileSystem = {
     return new File(uri).exists
   },
 
+  /** Returns null if the file does not exist. */
+  async getFileSize(uri) {
+    const file = new File(uri)
+    return file.exists ? file.size : null
+  },
+
   /** Returns an empty array if the directory does not exist. */
   async listFileNames(directoryUri) {
     const directory = new Directory(directoryUri)
@@ -33,6 +39,12 @@ export const fileSystem = {
   async deleteFile(uri) {
     const file = new File(uri)
     if (file.exists) file.delete()
+  },
+
+  /** Deletes the directory with its content. Does nothing if it does not exist. */
+  async deleteDirectory(directoryUri) {
+    const directory = new Directory(directoryUri)
+    if (directory.exists) directory.delete()
   },
 
   /** Creates the destination's directory and replaces an existing file. */

@@ -18,6 +18,10 @@ export async function createBrowserFileSystem() {
     if (isFaultEnabled('storageFull')) throw new Error(`Unable to write to ${uri}`)
   }
 
+  function listUris(directoryUri) {
+    return [...blobsByUri.keys()].filter(uri => uri.startsWith(`${directoryUri}/`))
+  }
+
   async function readBlob(uri) {
     if (uri.startsWith('blob:')) return (await fetch(uri)).blob()
     if (!blobsByUri.has(uri)) throw new Error(`File does not exist: ${uri}`)
@@ -42,6 +46,7 @@ export async function createBrowserFileSystem() {
     getCacheUri: relativePath => `preview://cache/${relativePath}`,
     getAvailableByteCount: () => (isFaultEnabled('storageFull') ? 0 : AVAILABLE_BYTE_COUNT),
     hasFile: async uri => blobsByUri.has(uri),
+    getFileSize: async uri => blobsByUri.get(uri)?.size ?? null,
 
     getImageUri(relativePath) {
       const blob = blobsByUri.get(getDocumentUri(relativePath))
@@ -51,9 +56,11 @@ export async function createBrowserFileSystem() {
     },
 
     async listFileNames(directoryUri) {
-      return [...blobsByUri.keys()]
-        .filter(uri => uri.startsWith(`${directoryUri}/`))
-        .map(uri => uri.slice(directoryUri.length + 1))
+      return listUris(directoryUri).map(uri => uri.slice(directoryUri.length + 1))
+    },
+
+    async deleteDirectory(directoryUri) {
+      await Promise.all(listUris(directoryUri).map(deleteFile))
     },
 
     async moveFile(sourceUri, destinationUri) {

@@ -30,6 +30,7 @@ export function createFakeFileSystem({ containerUri = 'file:///container', files
     getCacheUri: relativePath => `${containerUri}/cache/${relativePath}`,
     getAvailableByteCount: () => (writesUntilFailure === 0 ? 0 : AVAILABLE_BYTE_COUNT),
     hasFile: async uri => files.has(uri),
+    getFileSize: async uri => files.get(uri)?.length ?? null,
 
     async listFileNames(directoryUri) {
       return [...files.keys()]
@@ -40,6 +41,12 @@ export function createFakeFileSystem({ containerUri = 'file:///container', files
 
     async deleteFile(uri) {
       files.delete(uri)
+    },
+
+    async deleteDirectory(directoryUri) {
+      for (const uri of files.keys()) {
+        if (uri.startsWith(`${directoryUri}/`)) files.delete(uri)
+      }
     },
 
     async moveFile(sourceUri, destinationUri) {
