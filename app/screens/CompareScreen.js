@@ -1,10 +1,55 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Comparison } from '../components/compare/Comparison'
+import { ReviewPickerSheet } from '../components/compare/ReviewPickerSheet'
+import { Button } from '../components/core/Button'
+import { MessageState } from '../components/core/MessageState'
+import { QueryFallback } from '../components/core/QueryFallback'
 import { Screen } from '../components/core/Screen'
-import { TabScreenHeader } from '../components/core/TabScreenHeader'
+import { ScreenHeader } from '../components/core/ScreenHeader'
+import { MIN_COMPARED_REVIEW_COUNT } from '../domain/comparison'
+import { useComparison } from '../hooks/useComparison'
 
-export function CompareScreen() {
+/** Route params: `{ sakeId, reviewIds? }`. Without `reviewIds`, the latest two saved reviews are compared. */
+export function CompareScreen({ navigation, route }) {
+  const { t } = useTranslation()
+  const { sakeId, reviewIds } = route.params
+  const query = useComparison(sakeId, reviewIds)
+  const [isPickerVisible, setIsPickerVisible] = useState(false)
+
+  if (!query.data || query.data.reviews.length < MIN_COMPARED_REVIEW_COUNT) {
+    return (
+      <Screen>
+        <ScreenHeader title={t('compare.title')} onBack={navigation.goBack} />
+        {query.data ? (
+          <MessageState
+            icon='compare-horizontal'
+            title={t('compare.tooFew.title')}
+            message={t('compare.tooFew.message')}
+          />
+        ) : (
+          <QueryFallback query={query} recordType='sake' />
+        )}
+      </Screen>
+    )
+  }
+
+  const { sake, reviews } = query.data
   return (
     <Screen>
-      <TabScreenHeader title='Compare' />
+      <ScreenHeader
+        title={t('compare.title')}
+        onBack={navigation.goBack}
+        actions={<Button variant='text' label={t('compare.picker.title')} onPress={() => setIsPickerVisible(true)} />}
+      />
+      <Comparison brandName={sake.brandName} reviews={reviews} />
+      <ReviewPickerSheet
+        sakeId={sakeId}
+        reviewIds={reviews.map(review => review.id)}
+        isVisible={isPickerVisible}
+        onConfirm={chosenIds => navigation.setParams({ reviewIds: chosenIds })}
+        onDismiss={() => setIsPickerVisible(false)}
+      />
     </Screen>
   )
 }

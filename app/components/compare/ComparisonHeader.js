@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { useTheme } from 'react-native-paper'
+import { formatDate, formatTemperature } from '../../domain/labels'
+import { Text } from '../core/Text'
+import { TableRow } from './TableRow'
+
+/** The date, temperature and place of each review. It is opaque, because the rows scroll beneath it. */
+export function ComparisonHeader({ reviews, layout }) {
+  const { t } = useTranslation()
+  const { colors } = useTheme()
+
+  return (
+    <View style={[styles.header, { backgroundColor: colors.background, borderColor: colors.outline }]}>
+      <TableRow
+        layout={layout}
+        reviews={reviews}
+        renderCell={review => (
+          <View accessible>
+            <Text variant={`${layout.textVariant}Bold`}>{formatDate(t, review.tastedOn)}</Text>
+            <Text variant='caption' color='textMuted'>
+              {formatTemperature(t, review.temperature)}
+            </Text>
+            {review.place !== null && (
+              <Text variant='caption' color='textMuted' numberOfLines={2}>
+                {review.place}
+              </Text>
+            )}
+          </View>
+        )}
+      />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  header: { borderBottomWidth: 1 },
+})
