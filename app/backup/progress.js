@@ -9,13 +9,13 @@ export function createProgressTracker({ onProgress, signal }) {
   let lastYieldTime = performance.now()
 
   async function reportProgress(progress) {
+    signal?.throwIfAborted()
     onProgress?.(progress)
     // On a phone, jszip and promises run as microtasks, which would keep rendering and the Cancel button waiting.
     if (performance.now() - lastYieldTime >= YIELD_INTERVAL_MS) {
       await new Promise(resolve => setTimeout(resolve))
       lastYieldTime = performance.now()
     }
-    signal?.throwIfAborted()
   }
 
   async function forEachSlice(stage, items, sliceLength, processSlice) {

@@ -67,12 +67,17 @@ export const fileSystem = {
     }
   },
 
-  /** Creates or truncates a file, and its directory. Of the library's write calls, only writeBytes reports a full disk. */
+  /** Creates or truncates a file, and its directory. */
   async openWriter(uri) {
     const file = new File(uri)
     createParentDirectory(file)
     file.create({ overwrite: true })
-    const handle = file.open(FileMode.WriteOnly)
+    return fileSystem.openExistingWriter(uri)
+  },
+
+  /** Opens an empty file, such as one in a picked directory. Of the write calls, only writeBytes reports a full disk. */
+  async openExistingWriter(uri) {
+    const handle = new File(uri).open(FileMode.WriteOnly)
     return {
       write: bytes => handle.writeBytes(bytes),
       close: async () => handle.close(),

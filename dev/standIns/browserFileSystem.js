@@ -39,6 +39,17 @@ export async function createBrowserFileSystem() {
     blobsByUri.delete(uri)
   }
 
+  async function openWriter(uri) {
+    const parts = []
+    return {
+      async write(bytes) {
+        throwIfStorageFull(uri)
+        parts.push(new Blob([bytes]))
+      },
+      close: () => writeBlob(uri, new Blob(parts)),
+    }
+  }
+
   return {
     deleteFile,
     getDocumentUri,
@@ -78,15 +89,7 @@ export async function createBrowserFileSystem() {
       }
     },
 
-    async openWriter(uri) {
-      const parts = []
-      return {
-        async write(bytes) {
-          throwIfStorageFull(uri)
-          parts.push(new Blob([bytes]))
-        },
-        close: () => writeBlob(uri, new Blob(parts)),
-      }
-    },
+    openWriter,
+    openExistingWriter: openWriter,
   }
 }

@@ -19,6 +19,17 @@ export function createFakeFileSystem({ containerUri = 'file:///container', files
 
   const getDocumentUri = relativePath => `${containerUri}/documents/${relativePath}`
 
+  async function openWriter(uri) {
+    files.set(uri, new Uint8Array())
+    return {
+      async write(bytes) {
+        throwIfWriteFails(uri)
+        files.set(uri, new Uint8Array(Buffer.concat([getBytes(uri), bytes])))
+      },
+      close: async () => {},
+    }
+  }
+
   return {
     files,
     failNextWrite(skippedWriteCount = 0) {
@@ -64,15 +75,7 @@ export function createFakeFileSystem({ containerUri = 'file:///container', files
       }
     },
 
-    async openWriter(uri) {
-      files.set(uri, new Uint8Array())
-      return {
-        async write(bytes) {
-          throwIfWriteFails(uri)
-          files.set(uri, new Uint8Array(Buffer.concat([getBytes(uri), bytes])))
-        },
-        close: async () => {},
-      }
-    },
+    openWriter,
+    openExistingWriter: openWriter,
   }
 }

@@ -32,6 +32,11 @@ export function createFakeServices({ preferences = { isAgeConfirmed: true }, sys
     connection,
     createId: randomUUID,
     DatePicker: FakeDatePicker,
+    directoryPicker: {
+      isAvailable: true,
+      createFileInPickedDirectory: jest.fn(async ({ fileName }) => `content://picked-directory/${fileName}`),
+    },
+    documentPicker: { pickFile: jest.fn(async () => null) },
     fileSystem,
     haptics: { playSelection: jest.fn() },
     imageEncoder: createFakeImageEncoder(fileSystem),
@@ -40,8 +45,10 @@ export function createFakeServices({ preferences = { isAgeConfirmed: true }, sys
     openDatabase: jest.fn(async () => connection),
     openSystemSettings: jest.fn(async () => {}),
     Pager: FakePager,
+    sharing: { shareFile: jest.fn(async () => {}) },
     splashScreen: { hide: jest.fn() },
     systemAppearance: { setColorScheme: jest.fn(), setBackgroundColor: jest.fn() },
+    useKeepAwake: jest.fn(),
     useSystemLocales: () => systemLocales,
   }
 }

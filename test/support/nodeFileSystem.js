@@ -10,6 +10,12 @@ function createParentDirectory(path) {
 export function createNodeFileSystem(rootDirectory) {
   const getDocumentUri = relativePath => join(rootDirectory, 'documents', relativePath)
 
+  async function openWriter(path) {
+    await createParentDirectory(path)
+    const handle = await open(path, 'w')
+    return { write: bytes => handle.writeFile(bytes), close: () => handle.close() }
+  }
+
   return {
     getDocumentUri,
     getImageUri: getDocumentUri,
@@ -47,10 +53,7 @@ export function createNodeFileSystem(rootDirectory) {
       }
     },
 
-    async openWriter(path) {
-      await createParentDirectory(path)
-      const handle = await open(path, 'w')
-      return { write: bytes => handle.writeFile(bytes), close: () => handle.close() }
-    },
+    openWriter,
+    openExistingWriter: openWriter,
   }
 }
