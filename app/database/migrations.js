@@ -87,7 +87,6 @@ export const MIGRATIONS = [
     sake_id TEXT REFERENCES sake (id) ON DELETE CASCADE,
     review_id TEXT REFERENCES review (id) ON DELETE CASCADE,
     values_json TEXT NOT NULL,
-    step_index INTEGER NOT NULL,
     updated_at TEXT NOT NULL
   );
   `,

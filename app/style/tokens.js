@@ -65,10 +65,10 @@ export const CUP_COLORS = {
   haze: '#f6f4ec',
   liquidByHue: {
     colorless: '#fbfcfd',
-    pale_yellow: '#f3e9a4',
-    yellow: '#e9c93f',
-    amber: '#b9651a',
-    other: '#eab4bc',
+    pale_yellow: '#fbf6d8',
+    yellow: '#f3e09a',
+    amber: '#d1955a',
+    other: '#f5dadd',
   },
 }
 

@@ -7,20 +7,19 @@ export async function deleteFormSnapshot({ connection, releaseFiles }, recordId)
 }
 
 /** Stores the unsaved `values` of a form as typed. `formType` is 'sake' or 'review'; the record may not exist yet. */
-export async function saveFormSnapshot(transaction, { formType, recordId, values, stepIndex = 0 }) {
+export async function saveFormSnapshot(transaction, { formType, recordId, values }) {
   await deleteFormSnapshot(transaction, recordId)
   await transaction.connection.runAsync(
-    `INSERT INTO form_snapshot (record_id, form_type, sake_id, review_id, values_json, step_index, updated_at)
+    `INSERT INTO form_snapshot (record_id, form_type, sake_id, review_id, values_json, updated_at)
      VALUES (
        $recordId, $formType,
        (SELECT id FROM sake WHERE id = $recordId), (SELECT id FROM review WHERE id = $recordId),
-       $valuesJson, $stepIndex, $updatedAt
+       $valuesJson, $updatedAt
      )`,
     {
       $recordId: recordId,
       $formType: formType,
       $valuesJson: JSON.stringify(values),
-      $stepIndex: stepIndex,
       $updatedAt: getCurrentTimestamp(),
     },
   )

@@ -53,6 +53,12 @@ export async function deleteReviews(transaction, reviewIds) {
   }
 }
 
+/** The autosave of a draft whose input has all been removed. Does nothing if it has been saved in the meantime. */
+export async function deleteDraft(transaction, reviewId) {
+  if ((await getReviewStatus(transaction.connection, reviewId)) === 'draft')
+    await deleteReviews(transaction, [reviewId])
+}
+
 export async function postponeStaleDraftPrompt({ connection }, reviewIds) {
   await connection.runAsync(
     'UPDATE review SET prompt_postponed_until = ? WHERE id IN (SELECT value FROM json_each(?))',

@@ -1,5 +1,5 @@
 const SNAPSHOT_SELECT_SQL = `
-  SELECT record_id AS recordId, form_type AS formType, values_json AS valuesJson, form_snapshot.step_index AS stepIndex,
+  SELECT record_id AS recordId, form_type AS formType, values_json AS valuesJson,
     sake.id AS sakeId, sake.brand_name AS brandName
   FROM form_snapshot
   LEFT JOIN review ON review.id = form_snapshot.review_id

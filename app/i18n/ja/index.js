@@ -9,7 +9,6 @@ import photo from './photo.json'
 import review from './review.json'
 import sake from './sake.json'
 import settings from './settings.json'
-import suggestions from './suggestions.json'
 import vocabulary from './vocabulary.json'
 import words from './words.json'
 
@@ -25,7 +24,6 @@ export const japaneseTranslation = {
   review,
   sake,
   settings,
-  suggestions,
   vocabulary,
   words,
 }

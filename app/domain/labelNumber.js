@@ -1,0 +1,55 @@
+const NUMBER_PATTERN = /^([+-]?) ?(\d+[.,]?\d*|[.,]\d+) ?(?:%|度|°)?$/
+const NUMBER_SEPARATOR = /[^\d.,a-z]+|to/
+const COMMA_SEPARATED_PERCENTAGES = /^\d+,\d\d/
+
+function normalizeNumberText(text) {
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[−ー‐‑–—―]/g, '-')
+    .replace(/。/g, '.')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .replace(/^(?:±|\+-|\+\/-) ?(?=0+[.,]?0*$)/, '')
+}
+
+function hasMultipleNumbers(normalizedText, isInteger) {
+  // In a whole-number field a comma cannot be a decimal separator: "50,60" lists two polishing ratios.
+  if (isInteger && COMMA_SEPARATED_PERCENTAGES.test(normalizedText)) return true
+  return normalizedText.split(NUMBER_SEPARATOR).filter(part => /\d/.test(part)).length > 1
+}
+
+/**
+ * Parses a number as labels print it and as Japanese keyboards type it. Returns `{ value }`, which is null for an empty
+ * field or a lone sign, or `{ errorCode }`: 'multiple' for a range or list, 'format' for anything else. Never guesses.
+ */
+export function parseLabelNumber(text, { isInteger = false } = {}) {
+  const normalizedText = normalizeNumberText(text)
+  if (['', '+', '-'].includes(normalizedText)) return { value: null }
+  if (hasMultipleNumbers(normalizedText, isInteger)) return { errorCode: 'multiple' }
+
+  const match = NUMBER_PATTERN.exec(normalizedText)
+  if (!match) return { errorCode: 'format' }
+
+  const magnitude = Number(match[2].replace(',', '.'))
+  return { value: match[1] === '-' && magnitude !== 0 ? -magnitude : magnitude }
+}
+
+/** Returns '+', '-' or null: the sign of the number being typed in `text`. */
+export function getTextSign(text) {
+  const normalizedText = normalizeNumberText(text)
+  if (normalizedText.startsWith('-')) return '-'
+  return normalizedText.startsWith('+') || parseLabelNumber(text).value > 0 ? '+' : null
+}
+
+export function replaceTextSign(text, sign) {
+  return sign + normalizeNumberText(text).replace(/^[+-] ?/, '')
+}
+
+/** Formats a stored value of a field in LABEL_NUMBER_RANGES as a label prints it. */
+export function formatLabelNumber(field, value) {
+  if (field === 'polishingRatio' || field === 'alcoholPct') return `${value}%`
+  if (field !== 'sakeMeterValue') return Number.isInteger(value) ? value.toFixed(1) : String(value)
+  if (value === 0) return '±0'
+  return value > 0 ? `+${value}` : `−${-value}`
+}

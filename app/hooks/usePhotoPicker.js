@@ -1,0 +1,122 @@
+import { useRoute } from '@react-navigation/native'
+import { useEffect, useEffectEvent, useRef, useState } from 'react'
+import { AppState } from 'react-native'
+import { useRepository } from '../context/RepositoryContext'
+import { useServices } from '../context/ServicesContext'
+import { clearInterruptedRoute, storeInterruptedRoute } from '../database/interruptedRoute'
+import { storePickedImage } from '../database/storePickedImage'
+import { classifyFileError, isStorageFullError } from '../domain/errors'
+import { MAX_PHOTO_COUNT } from '../domain/limits'
+
+/**
+ * Adds photos to the `photos` value of a form. `recordParams` are the route parameters that reopen the form's record.
+ * `progress` is `{ index, count }` while photos are processed, and `errorCode` a key under `photo.errors`.
+ */
+export function usePhotoPicker({ form, autosaver, recordParams }) {
+  const services = useServices()
+  const { fileSystem, imagePicker, keyValueStore } = services
+  const repository = useRepository()
+  const route = useRoute()
+  const [progress, setProgress] = useState(null)
+  const [errorCode, setErrorCode] = useState(null)
+  const pendingTaskRef = useRef(null)
+  const addedPhotosRef = useRef([])
+
+  const getFreeSlotCount = () => MAX_PHOTO_COUNT - form.getValues('photos').length
+
+  async function addImage(uri) {
+    const photo = await storePickedImage(uri, services)
+    form.setValue('photos', [...form.getValues('photos'), photo])
+    addedPhotosRef.current.push(photo)
+    await autosaver.flush()
+  }
+
+  async function addImages(uris) {
+    // Some Android pickers ignore the selection limit.
+    const acceptedUris = uris.slice(0, getFreeSlotCount())
+    const excessUris = uris.slice(acceptedUris.length)
+    if (excessUris.length > 0) setErrorCode('limit')
+    await Promise.allSettled(excessUris.map(uri => fileSystem.deleteFile(uri)))
+
+    for (const [index, uri] of acceptedUris.entries()) {
+      setProgress({ index, count: acceptedUris.length })
+      await addImage(uri).catch(error => setErrorCode(isStorageFullError(error) ? 'storageFull' : 'unreadable'))
+    }
+    setProgress(null)
+  }
+
+  /** Stores the form before another app opens. Rejects if that fails, because the input could then be lost. */
+  async function prepareForInterruption() {
+    if (!(await autosaver.flush({ isForced: true }))) throw new Error('Autosave failed before leaving the app')
+    await storeInterruptedRoute(keyValueStore, { name: route.name, params: recordParams })
+  }
+
+  async function endInterruption() {
+    await Promise.allSettled([clearInterruptedRoute(keyValueStore), autosaver.flush()])
+  }
+
+  function reportFailure(error, otherErrorCode) {
+    setErrorCode(isStorageFullError(classifyFileError(error, fileSystem)) ? 'storageFull' : otherErrorCode)
+  }
+
+  async function runPicker(pickImages, failureCode) {
+    setErrorCode(null)
+    try {
+      await repository.ensureOrphanedPhotosDeleted()
+      await prepareForInterruption()
+      await addImages(await pickImages())
+    } catch (error) {
+      reportFailure(error, failureCode)
+    }
+    await endInterruption()
+  }
+
+  /** Ignores the call while another picker is open or its photos are being processed. */
+  function startPicker(pickImages, failureCode) {
+    pendingTaskRef.current ??= runPicker(pickImages, failureCode).finally(() => {
+      pendingTaskRef.current = null
+    })
+  }
+
+  async function openSystemSettings() {
+    try {
+      await prepareForInterruption()
+      await services.openSystemSettings()
+    } catch (error) {
+      reportFailure(error, 'settings')
+      return endInterruption()
+    }
+    const subscription = AppState.addEventListener('change', state => {
+      if (state !== 'active') return
+      subscription.remove()
+      endInterruption()
+    })
+  }
+
+  const attachPendingPhotos = useEffectEvent(() => startPicker(imagePicker.getPendingPhotos, 'unreadable'))
+  const wasInterrupted = route.params?.wasInterrupted
+  useEffect(() => {
+    if (wasInterrupted) attachPendingPhotos()
+  }, [wasInterrupted])
+
+  // A photo whose autosave failed, or that finished after the form was discarded, has no reference to release it.
+  const discardUnsavedPhotos = useEffectEvent(async () => {
+    await pendingTaskRef.current
+    await autosaver.flush()
+    await repository.discardPhotoFiles(addedPhotosRef.current)
+  })
+  useEffect(() => {
+    return () => {
+      discardUnsavedPhotos()
+    }
+  }, [])
+
+  return {
+    progress,
+    errorCode,
+    openSystemSettings,
+    takePhoto: () => startPicker(imagePicker.takePhoto, 'camera'),
+    pickFromLibrary: () => startPicker(() => imagePicker.pickPhotos(getFreeSlotCount()), 'unreadable'),
+    waitUntilIdle: async () => pendingTaskRef.current,
+  }
+}
