@@ -21,7 +21,7 @@ export function Sheet({ isVisible, title, onDismiss, isFullHeight = false, foote
       style={[styles.surface, isFullHeight && styles.fullHeight]}
     >
       <View style={styles.header}>
-        <Text variant='title' role='heading' style={styles.title}>
+        <Text variant='title' role='heading' numberOfLines={2} style={styles.title}>
           {title}
         </Text>
         <IconButton icon='close' label={t('common.close')} onPress={onDismiss} />

@@ -1,28 +1,26 @@
 import { View } from 'react-native'
-import Svg, { Circle } from 'react-native-svg'
+import Svg, { Circle, G } from 'react-native-svg'
 import { CUP_COLORS } from '../../style/tokens'
 
-const HAZE_OPACITY_BY_CLARITY = { clear: 0, slightly_hazy: 0.6, cloudy: 0.94 }
-const LIQUID_OPACITY_BY_HUE = { colorless: 0.05, pale_yellow: 0.3, yellow: 0.5, amber: 0.66, other: 0.45 }
+const RING_OPACITY_BY_CLARITY = { clear: 1, slightly_hazy: 0.38, cloudy: 0.06 }
+const RING_OPACITY_BY_HUE = { colorless: 1, pale_yellow: 0.9, yellow: 0.75, amber: 0.5, other: 0.75 }
 
 /** The tasting cup from above. The liquid takes the `hue`, and a hazy `clarity` hides the rings. */
 export function TastingCup({ size, hue, clarity }) {
   const liquidHue = hue ?? 'colorless'
+  const isWhiteHaze = liquidHue === 'colorless' && clarity === 'cloudy'
+  const liquidColor = isWhiteHaze ? CUP_COLORS.haze : CUP_COLORS.liquidByHue[liquidHue]
+  const ringOpacity = RING_OPACITY_BY_CLARITY[clarity ?? 'clear'] * RING_OPACITY_BY_HUE[liquidHue]
 
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox='-50 -50 100 100'>
         <Circle r={49} fill={CUP_COLORS.porcelain} stroke={CUP_COLORS.rim} strokeWidth={1.5} />
-        <Circle r={26.5} fill='none' stroke={CUP_COLORS.ring} strokeWidth={8} />
-        <Circle r={10.5} fill='none' stroke={CUP_COLORS.ring} strokeWidth={7} />
-        <Circle r={42.5} fill={CUP_COLORS.haze} fillOpacity={HAZE_OPACITY_BY_CLARITY[clarity ?? 'clear']} />
-        <Circle
-          r={42.5}
-          fill={CUP_COLORS.liquidByHue[liquidHue]}
-          fillOpacity={LIQUID_OPACITY_BY_HUE[liquidHue]}
-          stroke={CUP_COLORS.rim}
-          strokeOpacity={0.5}
-        />
+        <Circle r={42.5} fill={liquidColor} stroke={CUP_COLORS.rim} strokeOpacity={0.5} />
+        <G fill='none' stroke={CUP_COLORS.ring} opacity={ringOpacity}>
+          <Circle r={26.5} strokeWidth={8} />
+          <Circle r={10.5} strokeWidth={7} />
+        </G>
       </Svg>
     </View>
   )

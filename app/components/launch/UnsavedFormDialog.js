@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next'
+import { useAsyncAction } from '../../hooks/useAsyncAction'
+import { Button } from '../core/Button'
+import { Dialog } from '../core/Dialog'
+import { WriteErrorBanner } from '../core/WriteErrorBanner'
+
+function describeSnapshot(t, { formType, brandName, values }) {
+  if (brandName !== null) return t(`common.recovery.${formType}`, { brandName })
+  const typedName = values.brandName.trim()
+  return typedName ? t('common.recovery.namedSake', { brandName: typedName }) : t('common.recovery.newSake')
+}
+
+export function UnsavedFormDialog({ snapshot, onContinue, onDiscard, onDismiss }) {
+  const { t } = useTranslation()
+  const discard = useAsyncAction(onDiscard)
+
+  return (
+    <Dialog
+      isVisible
+      title={t('common.recovery.title')}
+      message={describeSnapshot(t, snapshot)}
+      onDismiss={onDismiss}
+      actions={
+        <>
+          <Button label={t('common.recovery.continue')} onPress={onContinue} />
+          <Button variant='outlined' label={t('common.recovery.discard')} onPress={discard.run} />
+        </>
+      }
+    >
+      <WriteErrorBanner error={discard.error} message={t('common.errors.deleteFailed')} />
+    </Dialog>
+  )
+}

@@ -1,0 +1,54 @@
+import { useEffect, useRef } from 'react'
+import { FormProvider } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { REVIEW_STEPS } from '../../domain/criteria'
+import { useReviewForm } from '../../hooks/useReviewForm'
+import { Button } from '../core/Button'
+import { FormLayout } from '../core/FormLayout'
+import { Screen } from '../core/Screen'
+import { ScreenHeader } from '../core/ScreenHeader'
+import { DiscardDialog } from '../form/DiscardDialog'
+import { ReviewFormFooter } from './ReviewFormFooter'
+import { ReviewStep } from './ReviewStep'
+import { ReviewStepTabs } from './ReviewStepTabs'
+import { StepTransition } from './StepTransition'
+
+/** The props other than `brandName` are the options of useReviewForm. */
+export function ReviewForm({ brandName, ...formOptions }) {
+  const { t } = useTranslation()
+  const reviewForm = useReviewForm(formOptions)
+  const { form, isSaved, stepIndex, submission } = reviewForm
+  const scrollViewRef = useRef(null)
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false })
+  }, [stepIndex])
+
+  return (
+    <FormProvider {...form}>
+      <Screen>
+        <ScreenHeader
+          title={brandName}
+          onClose={reviewForm.close}
+          actions={<Button variant='text' label={t('common.save')} onPress={submission.run} />}
+        >
+          <ReviewStepTabs stepIndex={stepIndex} onSelect={reviewForm.goToStep} />
+        </ScreenHeader>
+        <FormLayout scrollViewRef={scrollViewRef} footer={<ReviewFormFooter reviewForm={reviewForm} />}>
+          <StepTransition stepIndex={stepIndex}>
+            <ReviewStep
+              step={REVIEW_STEPS[stepIndex]}
+              photoPicker={reviewForm.photoPicker}
+              onAromaLimitReached={() => reviewForm.setNoticeCode('aromaLimit')}
+            />
+          </StepTransition>
+        </FormLayout>
+      </Screen>
+      <DiscardDialog
+        leaveGuard={reviewForm.leaveGuard}
+        message={isSaved ? undefined : t('review.edit.discardDraftChanges')}
+        onDiscard={isSaved ? reviewForm.discardChanges : reviewForm.autosaver.flush}
+      />
+    </FormProvider>
+  )
+}

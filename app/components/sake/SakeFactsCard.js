@@ -1,0 +1,96 @@
+import { Fragment } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Divider } from 'react-native-paper'
+import { formatLabelNumber } from '../../domain/labelNumber'
+import { LABEL_NUMBER_FIELDS } from '../../domain/sakeForm'
+import { SPACING } from '../../style/tokens'
+import { Card } from '../core/Card'
+import { Text } from '../core/Text'
+import { FactLink } from './FactLink'
+
+function NumberFacts({ sake, fields }) {
+  const { t } = useTranslation()
+
+  return (
+    <View style={styles.numbers}>
+      {fields.map(field => {
+        const value = formatLabelNumber(field, sake[field])
+        return (
+          <FactLink
+            key={field}
+            label={`${t(`sake.field.${field}.label`)}, ${value}`}
+            glossaryEntryId={`field.${field}`}
+            style={styles.number}
+          >
+            <Text variant='heading'>{value}</Text>
+            <Text variant='caption' color='textMuted'>
+              {t(`sake.field.${field}.shortLabel`)}
+            </Text>
+          </FactLink>
+        )
+      })}
+    </View>
+  )
+}
+
+function WordFacts({ facts }) {
+  return (
+    <View style={styles.words}>
+      {facts.map(({ text, glossaryEntryId }) => (
+        <FactLink key={glossaryEntryId} label={text} glossaryEntryId={glossaryEntryId}>
+          <Text variant='label' style={styles.term}>
+            {text}
+          </Text>
+        </FactLink>
+      ))}
+    </View>
+  )
+}
+
+/** The numbers, rice, styles and notes from the label. Renders nothing if the sake has none. */
+export function SakeFactsCard({ sake }) {
+  const { t } = useTranslation()
+  const numberFields = LABEL_NUMBER_FIELDS.filter(field => sake[field] !== null)
+  const wordFacts = sake.styleCodes.map(code => ({
+    text: t(`vocabulary.style.${code}`),
+    glossaryEntryId: `style.${code}`,
+  }))
+  if (sake.riceVariety) {
+    wordFacts.unshift({
+      text: t('sake.detail.riceFact', { riceVariety: sake.riceVariety }),
+      glossaryEntryId: 'field.riceVariety',
+    })
+  }
+
+  const sections = [
+    numberFields.length > 0 && <NumberFacts sake={sake} fields={numberFields} />,
+    wordFacts.length > 0 && <WordFacts facts={wordFacts} />,
+    sake.labelNotes && (
+      <Text variant='label' color='textMuted' selectable style={styles.notes}>
+        {sake.labelNotes}
+      </Text>
+    ),
+  ].filter(Boolean)
+  if (sections.length === 0) return null
+
+  return (
+    <Card style={styles.card}>
+      {sections.map((section, index) => (
+        <Fragment key={index}>
+          {index > 0 && <Divider bold />}
+          {section}
+        </Fragment>
+      ))}
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: 0 },
+  numbers: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, paddingVertical: SPACING.md },
+  number: { flexGrow: 1 },
+  words: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg },
+  term: { textDecorationLine: 'underline', textDecorationStyle: 'dotted' },
+  notes: { paddingVertical: SPACING.md },
+})

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { formatOrigin, formatType } from '../../domain/labels'
+import { SPACING } from '../../style/tokens'
+import { Text } from '../core/Text'
+import { FactLink } from './FactLink'
+
+export function SakeTitle({ sake }) {
+  const { t } = useTranslation()
+  const type = formatType(t, sake.type)
+  const origin = formatOrigin(t, sake)
+
+  return (
+    <View>
+      <Text variant='display' role='heading' selectable>
+        {sake.brandName}
+      </Text>
+      {sake.brandNameReading && (
+        <Text variant='label' color='textMuted'>
+          {sake.brandNameReading}
+        </Text>
+      )}
+      <View style={styles.facts}>
+        <FactLink
+          label={`${t('sake.field.type.label')}, ${type}`}
+          glossaryEntryId={sake.type ? `type.${sake.type}` : 'field.type'}
+        >
+          <Text variant={sake.type ? 'labelBold' : 'label'} color={sake.type ? 'primary' : 'textMuted'}>
+            {type}
+          </Text>
+        </FactLink>
+        {origin !== '' && (
+          <FactLink
+            label={origin}
+            glossaryEntryId={sake.brewery ? 'field.brewery' : 'field.prefecture'}
+            style={styles.origin}
+          >
+            <Text variant='label' color='textMuted'>
+              {origin}
+            </Text>
+          </FactLink>
+        )}
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  facts: { flexDirection: 'row', gap: SPACING.md, marginVertical: -SPACING.sm },
+  origin: { flex: 1, paddingVertical: SPACING.sm },
+})
