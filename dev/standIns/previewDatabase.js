@@ -13,6 +13,7 @@ export async function openPreviewDatabase() {
     closeAsync: async () => {},
     execAsync: sql => connection.execAsync(sql),
     getFirstAsync: (...args) => connection.getFirstAsync(...args),
+    isInTransactionAsync: () => connection.isInTransactionAsync(),
     withTransactionAsync: task => connection.withTransactionAsync(task),
 
     async getAllAsync(...args) {

@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test'
+
 async function waitForControls(page) {
   await page.waitForFunction(() => globalThis.previewControls)
 }
@@ -61,4 +63,15 @@ const LONGEST_ANIMATION_MS = 450
 /** Reanimated and Paper animate from JavaScript, so the browser has no animation to wait on. */
 export function waitForAnimations(page) {
   return page.waitForTimeout(LONGEST_ANIMATION_MS)
+}
+
+/** Waits until `sql` selects a committed row. */
+export async function waitForAutosave(page, sql) {
+  const selectRow = () =>
+    page.evaluate(async query => {
+      const connection = await globalThis.previewControls.services.openDatabase()
+      const row = await connection.getFirstAsync(query)
+      return (await connection.isInTransactionAsync()) ? null : row
+    }, sql)
+  await expect.poll(selectRow).not.toBeNull()
 }
