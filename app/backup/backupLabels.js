@@ -13,7 +13,7 @@ export function formatByteCount(t, byteCount) {
     value /= BYTES_PER_KILOBYTE
     unitIndex += 1
   }
-  return t('backup.fileSize', { value, unit: BYTE_UNITS[unitIndex] })
+  return t('backup.fileSize', { value, unitName: BYTE_UNITS[unitIndex] })
 }
 
 export function formatTimestampDate(t, timestamp) {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { formatLastExport } from '../backup/backupLabels'
 import { Banner } from '../components/core/Banner'
 import { Screen } from '../components/core/Screen'
+import { ScreenFooter } from '../components/core/ScreenFooter'
 import { ScreenHeader } from '../components/core/ScreenHeader'
 import { ScreenScrollView } from '../components/core/ScreenScrollView'
 import { DeleteAllDialog } from '../components/settings/DeleteAllDialog'
@@ -26,7 +27,7 @@ export function SettingsScreen({ navigation }) {
   return (
     <Screen>
       <ScreenHeader title={t('common.settings')} onBack={navigation.goBack} />
-      <ScreenScrollView>
+      <ScreenScrollView hasFooter={deletionStatus === 'done'}>
         <SettingsSection title={t('settings.section.backup')}>
           <SettingsRow
             icon='archive-arrow-up-outline'
@@ -56,7 +57,6 @@ export function SettingsScreen({ navigation }) {
           <SettingsRow icon='book-alphabet' label={t('settings.glossary')} onPress={() => openScreen('Glossary')} />
           <SettingsRow icon='information-outline' label={t('settings.about')} onPress={() => openScreen('About')} />
         </SettingsSection>
-        {deletionStatus === 'done' && <Banner tone='notice' message={t('settings.deleteAll.done')} />}
         <SettingsSection>
           <SettingsRow
             isDestructive
@@ -66,6 +66,11 @@ export function SettingsScreen({ navigation }) {
           />
         </SettingsSection>
       </ScreenScrollView>
+      {deletionStatus === 'done' && (
+        <ScreenFooter>
+          <Banner tone='notice' message={t('settings.deleteAll.done')} />
+        </ScreenFooter>
+      )}
       <DeleteAllDialog
         isVisible={deletionStatus === 'confirming'}
         onDeleted={() => setDeletionStatus('done')}

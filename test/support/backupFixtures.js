@@ -84,3 +84,16 @@ export function editDocument(archive, mutateDocument) {
     return JSON.stringify(document)
   })
 }
+
+/** Returns the URIs of all files of a fake file system in `directoryName`: 'cache' or 'documents'. */
+export function listUris(fileSystem, directoryName) {
+  return [...fileSystem.files.keys()].filter(uri => uri.includes(`/${directoryName}/`))
+}
+
+/** Makes every call of `fileSystem[methodName]` wait until the returned function is called. */
+export function pauseFileOperation(fileSystem, methodName) {
+  const operation = fileSystem[methodName]
+  const { promise, resolve } = Promise.withResolvers()
+  fileSystem[methodName] = (...args) => promise.then(() => operation(...args))
+  return resolve
+}

@@ -9,6 +9,8 @@ import { RecordCounts } from './RecordCounts'
 /** `backupExport` is the result of useBackupExport, once it has a file. */
 export function ExportResult({ format, backupExport: { file, sharing, saving, isSaved, canSave } }) {
   const { t } = useTranslation()
+  const shareLabel = t(canSave ? 'backup.export.share' : 'backup.export.shareOrSave')
+  const saveLabel = t('backup.export.save')
 
   return (
     <BackupStep
@@ -20,13 +22,15 @@ export function ExportResult({ format, backupExport: { file, sharing, saving, is
           <Banner tone='notice' message={isSaved && t('backup.export.saved')} />
           <Banner message={saving.error && t('backup.export.saveFailed')} />
           <Banner message={sharing.error && t('backup.export.shareFailed')} />
-          <Button
-            icon='export-variant'
-            label={t(canSave ? 'backup.export.share' : 'backup.export.shareOrSave')}
-            onPress={sharing.run}
-          />
+          <Button icon='export-variant' label={shareLabel} aria-label={shareLabel} onPress={sharing.run} />
           {canSave && (
-            <Button variant='secondary' icon='folder-outline' label={t('backup.export.save')} onPress={saving.run} />
+            <Button
+              variant='secondary'
+              icon='folder-outline'
+              label={saveLabel}
+              aria-label={saveLabel}
+              onPress={saving.run}
+            />
           )}
         </>
       }

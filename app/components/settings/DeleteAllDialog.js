@@ -1,5 +1,6 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useKeyboardState } from 'react-native-keyboard-controller'
 import { deleteAllData } from '../../backup/deleteAllData'
 import { usePreferences } from '../../context/PreferencesContext'
 import { useRepository } from '../../context/RepositoryContext'
@@ -25,6 +26,8 @@ export function DeleteAllDialog({ isVisible, onDeleted, onDismiss }) {
   const { fileSystem } = useServices()
   const { setPreference } = usePreferences()
   const [isConfirmed, setIsConfirmed] = useState(false)
+  // Above the keyboard, a small phone has room for the field or for the message, not both.
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible)
   const prompt = t('settings.deleteAll.prompt', { word: CONFIRMATION_WORD })
 
   const deletion = useAsyncAction(async () => {
@@ -44,7 +47,7 @@ export function DeleteAllDialog({ isVisible, onDeleted, onDismiss }) {
     <Dialog
       isVisible={isVisible}
       title={t('settings.deleteAll.title')}
-      message={t('settings.deleteAll.message')}
+      message={!isKeyboardVisible && t('settings.deleteAll.message')}
       onDismiss={deletion.isPending ? undefined : dismissDialog}
       actions={
         <>
