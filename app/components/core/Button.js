@@ -19,12 +19,13 @@ export function Button({ label, variant = 'primary', icon, onPress, style, ...pr
   return (
     <PaperButton
       mode={mode}
+      accessibilityLabel={label}
       buttonColor={colors[buttonColor]}
       textColor={colors[textColor]}
       icon={icon && (({ color }) => <Icon name={icon} size={20} color={color} />)}
       onPress={() => onPress()}
       maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-      style={[styles.button, style]}
+      style={[styles.button, props.disabled && styles.disabled, style]}
       contentStyle={styles.content}
       labelStyle={[styles.label, mode !== 'text' && !icon && styles.compactLabel]}
       {...props}
@@ -36,6 +37,7 @@ export function Button({ label, variant = 'primary', icon, onPress, style, ...pr
 
 const styles = StyleSheet.create({
   button: { borderRadius: CORNER_RADIUS },
+  disabled: { opacity: 0.6 },
   content: { minHeight: MIN_TOUCH_SIZE },
   label: { ...TEXT_VARIANTS.bodyBold, flexShrink: 1 },
   compactLabel: { marginHorizontal: SPACING.lg },

@@ -5,12 +5,15 @@ import { Icon } from './Icon'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
 
+const ICON_SIZE = 16
+
 /**
  * A pressable chip whose `role` is 'button', 'checkbox' or 'radio'. It is built on Paper's ripple because Paper's Chip
  * cannot report a checked state to screen readers. The visible pill is 40 dp high inside a 48 dp target.
  */
 export function Chip({ label, role = 'button', isSelected = false, icon, trailingIcon, onPress, style, ...props }) {
   const { colors } = useTheme()
+  const isCheckable = role !== 'button'
   const leadingIcon = isSelected ? 'check' : icon
   const pillColors = isSelected
     ? { backgroundColor: colors.primaryContainer, borderColor: colors.primary }
@@ -20,14 +23,14 @@ export function Chip({ label, role = 'button', isSelected = false, icon, trailin
     <Touchable
       role={role}
       aria-label={label}
-      aria-checked={role === 'button' ? undefined : isSelected}
+      aria-checked={isCheckable ? isSelected : undefined}
       onPress={() => onPress()}
       style={[styles.target, style]}
       {...props}
     >
-      <View style={[styles.pill, pillColors]}>
-        {leadingIcon && <Icon name={leadingIcon} size={18} color='primary' />}
-        <Text variant={isSelected ? 'labelBold' : 'label'} numberOfLines={2} style={styles.label}>
+      <View style={[styles.pill, isCheckable && (isSelected ? styles.checkedPill : styles.uncheckedPill), pillColors]}>
+        {leadingIcon && <Icon name={leadingIcon} size={ICON_SIZE} color='primary' />}
+        <Text variant='label' numberOfLines={2} style={styles.label}>
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={18} />}
@@ -48,5 +51,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: CORNER_RADIUS,
   },
+  // Both states are equally wide, so a selection does not move the other chips from under the thumb.
+  checkedPill: { paddingLeft: 6, paddingRight: SPACING.sm },
+  uncheckedPill: { paddingHorizontal: (6 + ICON_SIZE + SPACING.xs + SPACING.sm) / 2 },
   label: { flexShrink: 1 },
 })

@@ -3,12 +3,13 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useServices } from '../../context/ServicesContext'
+import { CORNER_RADIUS, SPACING } from '../../style/tokens'
 import { Touchable } from '../core/Touchable'
 import { MissingPhoto } from './MissingPhoto'
 import { PageIndicator } from './PageIndicator'
 import { PhotoImage } from './PhotoImage'
 
-const BACKDROP_BLUR_RADIUS = 24
+const PHOTO_HEIGHT = 208
 
 function PhotoPages({ photos }) {
   const { t } = useTranslation()
@@ -19,7 +20,7 @@ function PhotoPages({ photos }) {
   return (
     <View>
       <Pager style={styles.pager} onPageSelected={event => setPageIndex(event.nativeEvent.position)}>
-        {photos.map(({ id, filePath }, index) => (
+        {photos.map(({ id, filePath, width, height }, index) => (
           <View key={id} collapsable={false} style={styles.page}>
             <Touchable
               aria-label={t('photo.position', { number: index + 1, count: photos.length })}
@@ -28,15 +29,8 @@ function PhotoPages({ photos }) {
             >
               <PhotoImage
                 filePath={filePath}
-                fallback={null}
-                blurRadius={BACKDROP_BLUR_RADIUS}
-                style={styles.backdrop}
-              />
-              <PhotoImage
-                filePath={filePath}
-                contentFit='contain'
-                fallback={<MissingPhoto style={styles.page} />}
-                style={styles.page}
+                fallback={<MissingPhoto style={[styles.photo, { aspectRatio: width / height }]} />}
+                style={[styles.photo, { aspectRatio: width / height }]}
               />
             </Touchable>
           </View>
@@ -47,13 +41,13 @@ function PhotoPages({ photos }) {
   )
 }
 
-/** Swipes between whole, uncropped photos. After an edit of `photos` it starts again at the cover. */
+/** Swipes between `photos`. After they are edited, it starts again at the cover. */
 export function PhotoCarousel({ photos }) {
   return <PhotoPages key={photos.map(photo => photo.id).join()} photos={photos} />
 }
 
 const styles = StyleSheet.create({
-  pager: { height: 260 },
-  page: { width: '100%', height: '100%' },
-  backdrop: { position: 'absolute', width: '100%', height: '100%', opacity: 0.45 },
+  pager: { height: PHOTO_HEIGHT + 2 * SPACING.xl },
+  page: { width: '100%', height: '100%', alignItems: 'center', justifyContent: 'center' },
+  photo: { height: PHOTO_HEIGHT, maxWidth: '90%', borderRadius: CORNER_RADIUS },
 })

@@ -6,6 +6,7 @@ import { formatLabelNumber } from '../../domain/labelNumber'
 import { LABEL_NUMBER_FIELDS } from '../../domain/sakeForm'
 import { SPACING } from '../../style/tokens'
 import { Card } from '../core/Card'
+import { TagList } from '../core/TagList'
 import { Text } from '../core/Text'
 import { FactLink } from './FactLink'
 
@@ -39,9 +40,7 @@ function WordFacts({ facts }) {
     <View style={styles.words}>
       {facts.map(({ text, glossaryEntryId }) => (
         <FactLink key={glossaryEntryId} label={text} glossaryEntryId={glossaryEntryId}>
-          <Text variant='label' style={styles.term}>
-            {text}
-          </Text>
+          <TagList labels={[text]} />
         </FactLink>
       ))}
     </View>
@@ -90,7 +89,6 @@ const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: 0 },
   numbers: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, paddingVertical: SPACING.md },
   number: { flexGrow: 1 },
-  words: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg },
-  term: { textDecorationLine: 'underline', textDecorationStyle: 'dotted' },
+  words: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   notes: { paddingVertical: SPACING.md },
 })
