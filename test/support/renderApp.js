@@ -24,9 +24,11 @@ export async function renderApp(services, ...routes) {
 export async function relaunchApp(services) {
   services.connection.setStorageFull(true)
   const deleteFile = jest.spyOn(services.fileSystem, 'deleteFile').mockResolvedValue()
+  const removeItem = jest.spyOn(services.keyValueStore, 'removeItem').mockResolvedValue()
   await screen.unmount()
   await new Promise(resolve => setTimeout(resolve))
   deleteFile.mockRestore()
+  removeItem.mockRestore()
   services.connection.setStorageFull(false)
   await renderApp(services)
 }

@@ -14,6 +14,7 @@ async function addPhotosToSampleSake(context, createFiles) {
   await clickButton(page, t('common.edit'))
   await addLibraryPhotos(page, await createFiles(), { add: t('photo.add'), library: t('photo.library') })
   await page.getByRole('alert').waitFor()
+  await page.getByRole('progressbar', { includeHidden: true }).waitFor({ state: 'detached' })
 }
 
 export const PHOTO_SCENES = [
