@@ -1,32 +1,37 @@
-import { upsertReviews } from '../../app/database/reviewRows'
-import { upsertSakes } from '../../app/database/sakeRows'
 import { reviewSchema, sakeSchema } from '../../app/domain/schemas'
 import { createFakeRepository } from './fakeRepository'
-import { createSakeFixture, createReviewFixture } from './fixtures'
+import { createReviewFixture, createSakeFixture } from './fixtures'
+
+// A notebook is a list of sakes, each the fields of a sake plus its `reviews`. A review's unlisted criteria are unset.
 
 const TIMESTAMPS = { createdAt: '2026-03-14T12:00:00.000Z', updatedAt: '2026-03-14T12:00:00.000Z' }
 
-/** Writes `sakes`, each the fields of a sake plus its `reviews`, in bulk. A review's unlisted criteria are unset. */
-export async function insertNotebook(connection, sakes) {
-  const sakeRecords = sakes.map(sake => sakeSchema.parse({ ...createSakeFixture(sake), ...TIMESTAMPS }))
-  const reviewRecords = sakes.flatMap(({ reviews }, index) =>
-    reviews.map(({ aromaCodes = [], ...values }) => {
-      const review = createReviewFixture({ sakeId: sakeRecords[index].id, status: 'saved', sweetness: null, ...values })
-      return { ...reviewSchema.parse({ ...review, ...TIMESTAMPS }), aromaCodes }
+/** Returns `notebook` as the records that insertImportedRecords takes. */
+export function buildNotebookRecords(notebook) {
+  const sakes = notebook.map(sake => sakeSchema.parse({ ...createSakeFixture(sake), ...TIMESTAMPS }))
+  const reviews = notebook.flatMap((sake, index) =>
+    sake.reviews.map(({ aromaCodes = [], ...values }) => {
+      const review = createReviewFixture({ sakeId: sakes[index].id, status: 'saved', sweetness: null, ...values })
+      return { ...reviewSchema.parse({ ...TIMESTAMPS, ...review }), aromaCodes }
     }),
   )
-  await upsertSakes(connection, sakeRecords)
-  await upsertReviews(connection, reviewRecords)
+  return { sakes, reviews, photos: [] }
 }
 
-/** Returns a fake repository that holds `sakes`, as insertNotebook takes them. */
-export async function createNotebookRepository(sakes) {
+/** Writes `notebook` in one transaction and returns its records. */
+export async function insertNotebook(repository, notebook) {
+  const records = buildNotebookRecords(notebook)
+  await repository.insertImportedRecords(records, (batch, insertBatch) => insertBatch(batch))
+  return records
+}
+
+export async function createNotebookRepository(notebook) {
   const repository = await createFakeRepository()
-  await insertNotebook(repository.connection, sakes)
+  await insertNotebook(repository, notebook)
   return repository
 }
 
-/** Returns `count` sakes that each have the single review `review`. */
-export function createReviewedSakes(count, review) {
-  return Array.from({ length: count }, () => ({ reviews: [review] }))
+/** Returns a notebook of `sakeCount` sakes that each have the single review `review`. */
+export function createReviewedSakes(sakeCount, review) {
+  return Array.from({ length: sakeCount }, () => ({ reviews: [review] }))
 }

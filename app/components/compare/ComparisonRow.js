@@ -85,7 +85,7 @@ export function ComparisonRow({ row, reviews, layout }) {
       style={row.isDifferent && { backgroundColor: colors.primaryContainer }}
       label={
         <View style={styles.label}>
-          <Text variant='label' color='textMuted' style={styles.labelText}>
+          <Text variant={layout.labelWidth === null ? 'labelBold' : 'label'} color='textMuted' style={styles.labelText}>
             {label}
           </Text>
           {row.isDifferent && <Icon name='not-equal-variant' size={14} color='primary' />}
@@ -109,6 +109,6 @@ export function ComparisonRow({ row, reviews, layout }) {
 const styles = StyleSheet.create({
   label: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   labelText: { flexShrink: 1 },
-  bar: { marginTop: 6, marginBottom: SPACING.xs },
+  bar: { marginTop: 6, marginRight: SPACING.sm, marginBottom: SPACING.xs },
   differingAroma: { textDecorationLine: 'underline' },
 })

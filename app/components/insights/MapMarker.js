@@ -4,7 +4,7 @@ import Svg, { Circle } from 'react-native-svg'
 import { Text } from '../core/Text'
 
 const OUTLINE_WIDTH = 1.5
-const ARC_WIDTH = 5
+const ARC_WIDTH = 4.5
 
 /**
  * A decorative disc, filled if all its sakes are liked and hollow if none is. Otherwise a thick arc shows the liked

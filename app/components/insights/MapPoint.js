@@ -10,14 +10,14 @@ import { MapMarker } from './MapMarker'
 
 const CELL_PERCENT = 100 / SCALE_VALUES.length
 const SINGLE_SAKE_RADIUS = 7
-const MIN_GROUP_RADIUS = 11
+const MIN_GROUP_RADIUS = 12
 const MAX_GROUP_RADIUS = 22
-const RADIUS_PER_TENFOLD_COUNT = 4.5
+const RADIUS_PER_TENFOLD_COUNT = 3.5
 
 // The radius grows with the number of digits, so that the count always fits.
 function getRadius(sakeCount) {
   if (sakeCount === 1) return SINGLE_SAKE_RADIUS
-  return Math.min(MIN_GROUP_RADIUS + RADIUS_PER_TENFOLD_COUNT * Math.log10(sakeCount), MAX_GROUP_RADIUS)
+  return Math.min(MIN_GROUP_RADIUS + Math.round(RADIUS_PER_TENFOLD_COUNT * Math.log10(sakeCount)), MAX_GROUP_RADIUS)
 }
 
 /** One of getInsights' `mapPoints`. Its whole cell is the tap target, and the marker leans toward its sakes' mean. */

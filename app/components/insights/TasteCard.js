@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { PixelRatio, StyleSheet, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
 import { formatCriterionValue, formatType, joinDetails } from '../../domain/labels'
 import { describeTendencies, formatFactSubject } from '../../domain/tasteProfileText'
@@ -10,6 +10,8 @@ import { TastingCup } from '../core/TastingCup'
 import { Text } from '../core/Text'
 import { BilingualText } from './BilingualText'
 
+const MIN_SCALE_COLUMN_WIDTH = 76
+
 function Section({ titleKey, children }) {
   const { i18n } = useTranslation()
   const { colors } = useTheme()
@@ -17,7 +19,7 @@ function Section({ titleKey, children }) {
   return (
     <View style={[styles.section, { borderColor: colors.outline }]}>
       <Text variant='captionBold' color='primary' role='heading'>
-        {joinDetails([i18n.getFixedT('ja')(titleKey), i18n.getFixedT('en')(titleKey)])}
+        {['ja', 'en'].map(language => i18n.getFixedT(language)(titleKey)).join('\n')}
       </Text>
       {children}
     </View>
@@ -25,20 +27,22 @@ function Section({ titleKey, children }) {
 }
 
 function ScaleRow({ field, value }) {
+  const columnStyle = { flexGrow: 1, flexBasis: MIN_SCALE_COLUMN_WIDTH * PixelRatio.getFontScale() }
+
   return (
-    <View accessible style={styles.row}>
+    <View accessible style={[styles.row, styles.wrappingRow]}>
       <BilingualText
         format={t => t(`vocabulary.criterion.${field}.label`)}
         japaneseVariant='label'
         englishVariant='caption'
-        style={styles.column}
+        style={columnStyle}
       />
-      <ScaleBar value={value} style={styles.column} />
+      <ScaleBar value={value} style={columnStyle} />
       <BilingualText
         format={t => formatCriterionValue(t, field, value)}
         englishVariant='caption'
         textAlign='right'
-        style={styles.column}
+        style={columnStyle}
       />
     </View>
   )
@@ -116,5 +120,6 @@ const styles = StyleSheet.create({
   sentence: { gap: SPACING.sm },
   section: { gap: SPACING.sm, paddingBottom: SPACING.lg, borderBottomWidth: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  wrappingRow: { flexWrap: 'wrap' },
   column: { flex: 1 },
 })

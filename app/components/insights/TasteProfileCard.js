@@ -33,7 +33,11 @@ export function TasteProfileCard({ profile }) {
   const { ratedCount, likedCount } = profile
   const description = describeTendencies(t, profile.tendencies)
   const facts = profile.facts.map(fact =>
-    t('insights.profile.fact', { subject: formatFactSubject(t, fact), sakeCount: fact.sakeCount, likedCount }),
+    t(fact.sakeCount === likedCount ? 'insights.profile.sharedFact' : 'insights.profile.fact', {
+      subject: formatFactSubject(t, fact),
+      sakeCount: fact.sakeCount,
+      likedCount,
+    }),
   )
   const [headline = t('insights.profile.noFacts', { likedCount }), ...details] = description
     ? [t('insights.profile.tendency', { description }), ...facts]
@@ -44,7 +48,9 @@ export function TasteProfileCard({ profile }) {
       <Text variant='caption' color='textMuted' role='heading'>
         {joinDetails([t('insights.profile.title'), t('insights.profile.sampleSize', { ratedCount })])}
       </Text>
-      <Text variant='quote'>{headline}</Text>
+      <Text variant='quote' style={styles.headline}>
+        {headline}
+      </Text>
       {details.map(detail => (
         <View key={detail} style={styles.row}>
           <View style={[styles.bullet, { backgroundColor: colors.primary }]} />
@@ -74,6 +80,7 @@ export function TasteProfileCard({ profile }) {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs, paddingBottom: SPACING.xs },
+  headline: { marginBottom: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   rowText: { flex: 1 },
   bullet: { width: SPACING.xs, height: SPACING.xs, borderRadius: SPACING.xs },

@@ -54,12 +54,23 @@ function buildGroupSql(condition) {
   ) FROM sake_mean WHERE ${condition}`
 }
 
-// One statement, so that the reviews are grouped by sake only once. Each column holds JSON.
+// These averages are over reviews, not over the sakes' means.
+const TOTALS_SQL = `
+  SELECT json_object(
+    'sakeCount', (SELECT count(*) FROM sake), 'reviewCount', coalesce(sum(reviewCount), 0),
+    'averageSweetness', total(sweetnessSum) / sum(sweetnessCount),
+    'averageAcidity', total(acidityFeltSum) / sum(acidityFeltCount)
+  ) FROM sake_mean`
+
+// One statement, so that the reviews are read only once. Each column holds JSON.
 const SAKE_STATISTICS_SQL = `
   WITH sake_mean AS MATERIALIZED (
-    SELECT ${SAKE_MEAN_SELECT_LIST}, group_concat(${AROMA_CODES_SQL}) AS aromaCodes ${SAVED_REVIEWS_BY_SAKE_SQL}
+    SELECT ${SAKE_MEAN_SELECT_LIST}, group_concat(${AROMA_CODES_SQL}) AS aromaCodes,
+      sum(sweetness) AS sweetnessSum, count(sweetness) AS sweetnessCount,
+      sum(acidity_felt) AS acidityFeltSum, count(acidity_felt) AS acidityFeltCount
+    ${SAVED_REVIEWS_BY_SAKE_SQL}
   )
-  SELECT (${MAP_POINTS_SQL}) AS mapPoints, (${SAKE_AROMAS_SQL}) AS sakeAromas,
+  SELECT (${TOTALS_SQL}) AS totals, (${MAP_POINTS_SQL}) AS mapPoints, (${SAKE_AROMAS_SQL}) AS sakeAromas,
     (${buildGroupSql('isLiked')}) AS liked, (${buildGroupSql('NOT isLiked')}) AS others`
 
 /**
@@ -90,21 +101,16 @@ function sortByCount(rows, codes) {
 }
 
 /**
- * Returns every figure of Insights in three statements, whatever the notebook's size. Drafts are excluded.
+ * Returns every figure of Insights in two statements, whatever the notebook's size. Drafts are excluded.
  * `typeCounts` count sakes and `aromaCounts` reviews; both are lists of `{ code, count }`, largest first.
  */
 export async function getInsights(connection) {
-  const totals = await connection.getFirstAsync(
-    `SELECT (SELECT count(*) FROM sake) AS sakeCount, count(*) AS reviewCount,
-       avg(sweetness) AS averageSweetness, avg(acidity_felt) AS averageAcidity
-     FROM review WHERE status = 'saved'`,
-  )
   const typeRows = await connection.getAllAsync('SELECT type AS code, count(*) AS count FROM sake GROUP BY type')
   const statistics = await connection.getFirstAsync(SAKE_STATISTICS_SQL)
   const aromas = countAromas(JSON.parse(statistics.sakeAromas))
 
   return {
-    ...totals,
+    ...JSON.parse(statistics.totals),
     typeCounts: sortByCount(typeRows, [...SAKE_TYPES, null]),
     aromaCounts: sortByCount(aromas, AROMA_CODES).map(({ code, count }) => ({ code, count })),
     mapPoints: JSON.parse(statistics.mapPoints),
