@@ -7,6 +7,8 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
   '@shopify/flash-list',
   'react-error-boundary',
+  'fast-check',
+  'pure-rand',
 ]
 
 // Logic that imports no native module behaves alike on both platforms, so it runs once.
