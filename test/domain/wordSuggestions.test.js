@@ -23,7 +23,7 @@ test('suggests words, a comparison and starters when nothing is selected', () =>
 })
 
 test.each([
-  [{ sweetness: 1 }, 'lean'],
+  [{ sweetness: 1 }, 'firm'],
   [{ sweetness: 5 }, 'luscious'],
   [{ acidityFelt: 4 }, 'tangy'],
   [{ umami: 4 }, 'like a rich broth'],

@@ -20,16 +20,16 @@ export function GlossaryRow({ entry, caption, onPress }) {
       style={[styles.row, { borderColor: colors.outline }]}
     >
       <View style={styles.text}>
-        {caption && (
-          <Text variant='caption' color='textMuted'>
-            {caption}
-          </Text>
-        )}
         <View style={styles.names}>
           <Text variant='bodyBold'>{entry.title}</Text>
           <Text variant={language === 'ja' ? 'caption' : 'body'} color='primary' lang='ja'>
             {japaneseTerm}
           </Text>
+          {caption && (
+            <Text variant='caption' color='textMuted' style={styles.caption}>
+              {caption}
+            </Text>
+          )}
         </View>
         <Text variant='label' color='textMuted'>
           {entry.summary}
@@ -50,5 +50,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
   },
   text: { flex: 1, gap: 2 },
+  caption: { marginLeft: 'auto' },
   names: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
 })

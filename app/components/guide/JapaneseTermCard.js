@@ -8,7 +8,18 @@ import { Text } from '../core/Text'
 /** The term in characters large enough to compare with a label, and how to say it. */
 export function JapaneseTermCard({ entry }) {
   const language = useTranslation().i18n.resolvedLanguage
-  if (formatJapaneseTerm(entry, language) === '') return null
+
+  // A Japanese title already shows the characters, so only the reading is added.
+  if (entry.title.includes(entry.japanese)) {
+    const reading = formatJapaneseTerm(entry, language)
+    return (
+      reading !== '' && (
+        <Text variant='label' color='primary'>
+          {reading}
+        </Text>
+      )
+    )
+  }
 
   return (
     <Card style={styles.card}>

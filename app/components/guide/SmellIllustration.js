@@ -12,13 +12,16 @@ export function SmellIllustration() {
 
   return (
     <Svg width='100%' height={150} viewBox='0 0 280 150'>
-      <Path d='M102 94v40c0 9 17 14 38 14s38-5 38-14V94z' fill={CUP_COLORS.porcelain} stroke={CUP_COLORS.rim} />
-      <Ellipse cx={140} cy={94} rx={38} ry={12} fill={CUP_COLORS.porcelain} stroke={CUP_COLORS.rim} />
-      <G fill='none' stroke={CUP_COLORS.ring}>
-        <Ellipse cx={140} cy={96} rx={21} ry={5.5} strokeWidth={3} />
-        <Ellipse cx={140} cy={96} rx={8} ry={1.8} strokeWidth={2.5} />
+      <G fill={CUP_COLORS.porcelain} stroke={CUP_COLORS.rim}>
+        <Path d='M122 136v8c0 6 36 6 36 0v-8z' />
+        <Path d='M92 97c2 26 20 45 48 45s46-19 48-45z' />
+        <Ellipse cx={140} cy={97} rx={48} ry={16} />
+        <Ellipse cx={140} cy={99} rx={41} ry={12} fill={CUP_COLORS.liquidByHue.pale_yellow} />
       </G>
-      <Ellipse cx={140} cy={95} rx={33} ry={9} fill={CUP_COLORS.liquidByHue.pale_yellow} fillOpacity={0.3} />
+      <G fill='none' stroke={CUP_COLORS.ring} strokeWidth={3}>
+        <Ellipse cx={140} cy={100} rx={25} ry={7.5} />
+        <Ellipse cx={140} cy={100} rx={10} ry={2.5} />
+      </G>
       <G fill='none' stroke={colors.textMuted} strokeWidth={2} strokeLinecap='round' strokeDasharray='0.1 6'>
         <Path d='M120 77c-4-20-22-4-38-20' />
         <Path d='M140 76c-9-10 9-18 0-30' />

@@ -15,7 +15,7 @@ export function WordSuggestions({ selections, onSelect, onDescribe }) {
   const [pageIndex, setPageIndex] = useState(0)
 
   return (
-    <View>
+    <View style={styles.suggestions}>
       <View style={styles.header}>
         <View style={styles.title}>
           <Icon name='lightbulb-outline' size={18} color='textMuted' />
@@ -55,8 +55,10 @@ export function WordSuggestions({ selections, onSelect, onDescribe }) {
 }
 
 const styles = StyleSheet.create({
+  // The height of the header supplies the gap above the title.
+  suggestions: { marginTop: -SPACING.sm },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
-  title: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  title: { minHeight: MIN_TOUCH_SIZE, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   label: { flexShrink: 1 },
   moreButton: {
     minHeight: MIN_TOUCH_SIZE,
