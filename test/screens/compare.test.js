@@ -28,7 +28,7 @@ test('acceptance check 6: Compare highlights the sweetness row and shows both da
   ])
   await renderApp(services, { name: 'SakeDetail', params: { sakeId } })
 
-  await pressButton(/Compare$/)
+  await pressButton('Compare')
 
   expect(await findRow(/^Sweetness, differs/)).toHaveStyle({ backgroundColor: LIGHT_COLORS.primaryContainer })
   expect(screen.getByText('1 Mar 2026')).toBeOnTheScreen()
@@ -47,7 +47,7 @@ test('compares a review with the one before it', async () => {
   const { services, reviewIds } = await arrangeSake(FIVE_REVIEWS)
   await renderApp(services, { name: 'ReviewDetail', params: { reviewId: reviewIds[1] } })
 
-  await pressButton(/Compare with previous$/)
+  await pressButton('Compare with previous')
 
   expect(await screen.findByText('On 2 March you found it sweeter than on 1 March.')).toBeOnTheScreen()
 })

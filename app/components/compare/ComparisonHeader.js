@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
-import { formatDate, formatTemperature } from '../../domain/labels'
+import { formatTemperature } from '../../domain/labels'
 import { Text } from '../core/Text'
 import { TableRow } from './TableRow'
 
@@ -17,7 +17,9 @@ export function ComparisonHeader({ reviews, layout }) {
         reviews={reviews}
         renderCell={review => (
           <View accessible>
-            <Text variant={`${layout.textVariant}Bold`}>{formatDate(t, review.tastedOn)}</Text>
+            <Text variant={`${layout.textVariant}Bold`}>
+              {t('compare.table.date', { date: new Date(review.tastedOn) })}
+            </Text>
             <Text variant='caption' color='textMuted'>
               {formatTemperature(t, review.temperature)}
             </Text>

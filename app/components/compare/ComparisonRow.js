@@ -1,4 +1,3 @@
-import { Fragment } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
@@ -22,24 +21,24 @@ function formatSpokenValue(t, row, review) {
   return review.aromaCodes.map(formatCode).join(t('common.listSeparator'))
 }
 
+// Each name is its own Text, because a Japanese line would otherwise break inside a name.
 function AromaList({ aromaCodes, differingAromaCodes, variant }) {
   const { t } = useTranslation()
 
   return (
-    <Text variant={variant}>
-      {aromaCodes.map((code, index) => (
-        <Fragment key={code}>
-          {index > 0 && t('common.listSeparator')}
-          {differingAromaCodes.includes(code) ? (
-            <Text variant={`${variant}Bold`} style={styles.differingAroma}>
+    <View style={styles.aromas}>
+      {aromaCodes.map((code, index) => {
+        const isDiffering = differingAromaCodes.includes(code)
+        return (
+          <Text key={code} variant={variant} style={styles.aroma}>
+            <Text variant={isDiffering ? `${variant}Bold` : variant} style={isDiffering && styles.differingAroma}>
               {formatAroma(t, code)}
             </Text>
-          ) : (
-            formatAroma(t, code)
-          )}
-        </Fragment>
-      ))}
-    </Text>
+            {index < aromaCodes.length - 1 && t('common.listSeparator')}
+          </Text>
+        )
+      })}
+    </View>
   )
 }
 
@@ -110,5 +109,7 @@ const styles = StyleSheet.create({
   label: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   labelText: { flexShrink: 1 },
   bar: { marginTop: 6, marginRight: SPACING.sm, marginBottom: SPACING.xs },
+  aromas: { flexDirection: 'row', flexWrap: 'wrap' },
+  aroma: { maxWidth: '100%' },
   differingAroma: { textDecorationLine: 'underline' },
 })

@@ -16,6 +16,7 @@ import { SakeThumbnail } from '../sake/SakeThumbnail'
 import { MapLegendItem } from './MapLegendItem'
 
 const PAGE_SIZE = 30
+const THUMBNAIL_WIDTH = 40
 
 function SakeRow({ sake, onPress }) {
   const { t } = useTranslation()
@@ -23,21 +24,26 @@ function SakeRow({ sake, onPress }) {
   const label = [sake.brandName, details, sake.isLiked && t('insights.map.liked')].filter(Boolean).join(', ')
 
   return (
-    <Touchable aria-label={label} onPress={() => onPress(sake.id)} style={styles.row}>
-      <SakeThumbnail sake={sake} width={40} />
-      <View style={styles.details}>
-        <Text variant='heading' numberOfLines={2}>
-          {sake.brandName}
-        </Text>
-        {details !== '' && (
-          <Text variant='caption' color='textMuted' numberOfLines={2}>
-            {details}
+    <View style={styles.container}>
+      <Touchable aria-label={label} onPress={() => onPress(sake.id)} style={styles.row}>
+        <View style={styles.details}>
+          <Text variant='heading' numberOfLines={2}>
+            {sake.brandName}
           </Text>
-        )}
+          {details !== '' && (
+            <Text variant='caption' color='textMuted' numberOfLines={2}>
+              {details}
+            </Text>
+          )}
+        </View>
+        {sake.isLiked && <MapLegendItem isLiked />}
+        <Icon name='chevron-right' size={20} color='textMuted' />
+      </Touchable>
+      {/* Outside the button, because a label tile's initial is not part of the button's name. */}
+      <View style={styles.thumbnail}>
+        <SakeThumbnail sake={sake} width={THUMBNAIL_WIDTH} />
       </View>
-      {sake.isLiked && <MapLegendItem isLiked />}
-      <Icon name='chevron-right' size={20} color='textMuted' />
-    </Touchable>
+    </View>
   )
 }
 
@@ -78,13 +84,16 @@ export function MapPointSheet({ point, isVisible, onDismiss }) {
 }
 
 const styles = StyleSheet.create({
+  container: { justifyContent: 'center', marginHorizontal: SPACING.sm },
   row: {
+    minHeight: 68,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    marginHorizontal: SPACING.sm,
     padding: SPACING.sm,
+    paddingLeft: SPACING.sm + THUMBNAIL_WIDTH + SPACING.md,
     borderRadius: CORNER_RADIUS,
   },
+  thumbnail: { position: 'absolute', left: SPACING.sm, pointerEvents: 'none' },
   details: { flex: 1 },
 })

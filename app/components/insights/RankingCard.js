@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next'
 import { PixelRatio, StyleSheet, View } from 'react-native'
 import { SPACING } from '../../style/tokens'
 import { BarFill } from '../core/BarFill'
-import { Button } from '../core/Button'
 import { Card } from '../core/Card'
 import { Text } from '../core/Text'
+import { CardLink } from './CardLink'
 
 const COLLAPSED_ROW_COUNT = 5
 const BAR_HEIGHT = 10
@@ -52,12 +52,11 @@ export function RankingCard({ title, counts, formatCode, countKey, emptyMessage 
         </View>
       ))}
       {counts.length > COLLAPSED_ROW_COUNT && (
-        <Button
-          variant='text'
+        <CardLink
+          icon={isExpanded ? 'chevron-up' : 'chevron-down'}
           label={t(isExpanded ? 'insights.ranking.showFewer' : 'insights.ranking.showAll', { rowCount: counts.length })}
           aria-expanded={isExpanded}
           onPress={() => setIsExpanded(!isExpanded)}
-          style={styles.toggle}
         />
       )}
     </Card>
@@ -70,5 +69,4 @@ const styles = StyleSheet.create({
   value: { flexGrow: 1, flexBasis: LABEL_WIDTH, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   bar: { flex: 1, height: BAR_HEIGHT },
   count: { textAlign: 'right' },
-  toggle: { alignSelf: 'flex-start', marginLeft: -SPACING.md, marginTop: -SPACING.xs, marginBottom: -SPACING.md },
 })

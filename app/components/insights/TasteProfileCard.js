@@ -4,11 +4,10 @@ import { StyleSheet, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
 import { joinDetails } from '../../domain/labels'
 import { describePendingProfile, describeTendencies, formatFactSubject } from '../../domain/tasteProfileText'
-import { CORNER_RADIUS, MIN_TOUCH_SIZE, SPACING } from '../../style/tokens'
+import { SPACING } from '../../style/tokens'
 import { Card } from '../core/Card'
-import { Icon } from '../core/Icon'
 import { Text } from '../core/Text'
-import { Touchable } from '../core/Touchable'
+import { CardLink } from './CardLink'
 
 function PendingProfileCard() {
   const { t } = useTranslation()
@@ -64,31 +63,20 @@ export function TasteProfileCard({ profile }) {
           {t('insights.profile.noTendency')}
         </Text>
       )}
-      <Touchable
-        aria-label={t('insights.profile.openCard')}
+      <CardLink
+        icon='translate'
+        label={t('insights.profile.openCard')}
         onPress={() => navigation.navigate('TasteCard')}
-        style={[styles.row, styles.link]}
-      >
-        <Icon name='translate' size={20} color='primary' />
-        <Text variant='bodyBold' color='primary' style={styles.rowText}>
-          {t('insights.profile.openCard')}
-        </Text>
-      </Touchable>
+      />
     </Card>
   )
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.xs, paddingBottom: SPACING.xs },
+  card: { gap: SPACING.xs },
   headline: { marginBottom: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   rowText: { flex: 1 },
   bullet: { width: SPACING.xs, height: SPACING.xs, borderRadius: SPACING.xs },
   note: { marginTop: SPACING.xs },
-  link: {
-    minHeight: MIN_TOUCH_SIZE,
-    marginHorizontal: -SPACING.sm,
-    paddingHorizontal: SPACING.sm,
-    borderRadius: CORNER_RADIUS,
-  },
 })
