@@ -1,4 +1,8 @@
 module.exports = api => {
   api.cache(true)
-  return { presets: ['babel-preset-expo'] }
+  return {
+    presets: ['babel-preset-expo'],
+    // Paper's plugin rewrites its imports, so that only the components in use are bundled.
+    env: { production: { plugins: ['react-native-paper/babel'] } },
+  }
 }

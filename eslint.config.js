@@ -92,5 +92,6 @@ module.exports = defineConfig([
     files: ['test/**'],
     ignores: ['test/e2e/**'],
     extends: [jestPlugin.configs['flat/recommended']],
+    rules: { 'jest/expect-expect': ['error', { assertFunctionNames: ['expect*'] }] },
   },
 ])

@@ -19,6 +19,7 @@ module.exports = defineConfig({
   expect: { timeout: 15000 },
   projects: [
     { name: 'browser', testMatch: '*.spec.js' },
+    { name: 'benchmark', testDir: 'benchmark', testMatch: 'interactions.js' },
     { name: 'screenshots', testMatch: 'screenshots.js' },
   ],
   use: {

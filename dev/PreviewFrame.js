@@ -4,6 +4,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 const PHONE_SIZE = { width: 390, height: 844 }
 const MIN_FRAMED_WINDOW_WIDTH = 700
 
+// On a phone, a screen beneath the top one keeps its layout and scroll position. The browser's stack would collapse it.
+const COVERED_SCREEN_CSS = `
+  [aria-hidden='true'][style*='display: none'] { display: flex !important; visibility: hidden; }`
+
 const FAULT_LABELS = {
   cameraDenied: 'Deny the camera',
   storageFull: 'Fill the storage',
@@ -36,6 +40,7 @@ export function PreviewFrame({ controls, children }) {
 
   return (
     <View style={[styles.page, isFramed && styles.framedPage]}>
+      <style>{COVERED_SCREEN_CSS}</style>
       <View style={isFramed ? styles.phone : styles.page}>{children}</View>
       {isFramed && (
         <aside style={{ display: 'grid', gap: 12, font: '14px system-ui', color: '#292521' }}>

@@ -6,6 +6,7 @@ import * as sakeCommands from './commands/sakeCommands'
 import { deleteOrphanedPhotos, deleteUnreferencedFiles } from './photoFiles'
 import { prepareDatabase } from './prepareDatabase'
 import * as backupQueries from './queries/backupQueries'
+import * as comparisonQueries from './queries/comparisonQueries'
 import * as formSnapshotQueries from './queries/formSnapshotQueries'
 import * as insightQueries from './queries/insightQueries'
 import * as reviewQueries from './queries/reviewQueries'
@@ -17,6 +18,7 @@ import * as suggestionQueries from './queries/suggestionQueries'
 // A query receives the connection. A command receives `{ connection, releaseFiles }` and runs in one transaction.
 const QUERIES = {
   ...backupQueries,
+  ...comparisonQueries,
   ...formSnapshotQueries,
   ...insightQueries,
   ...reviewQueries,

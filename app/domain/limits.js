@@ -4,6 +4,8 @@ export const MAX_LONG_TEXT_LENGTH = 2000
 export const MAX_PHOTO_COUNT = 5
 export const MIN_TASTING_DATE = '1900-01-01'
 export const STALE_DRAFT_AGE_DAYS = 30
+export const SAKE_PAGE_SIZE = 30
+export const REVIEW_PAGE_SIZE = 20
 
 /** The numbers printed on a label. `step` is the required precision, where the field has one. */
 export const LABEL_NUMBER_RANGES = {

@@ -4,14 +4,14 @@ import { normalizeSearchText } from './textNormalization'
 const EXCERPT_LEADING_LENGTH = 12
 
 function matchesAnyTerm(normalizedText, terms) {
-  return terms.some(term => matchesTerm(` ${normalizedText}`, term))
+  return terms.some(term => matchesTerm(normalizedText, term))
 }
 
 /** Returns `comment` from shortly before its first match, so that the match is visible on one line. */
 function createExcerpt(comment, terms) {
   const characters = [...comment.replace(/\s+/g, ' ')]
   const normalizedComment = normalizeSearchText(comment)
-  const matchIndexes = terms.flat().map(pattern => normalizedComment.indexOf(pattern.trim()))
+  const matchIndexes = terms.flat().map(pattern => normalizedComment.indexOf(pattern))
   // Normalization rarely changes the length, and the leading context absorbs a small shift.
   const startIndex = Math.min(...matchIndexes.filter(index => index >= 0)) - EXCERPT_LEADING_LENGTH
   if (startIndex <= 0) return characters.join('')

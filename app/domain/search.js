@@ -72,6 +72,11 @@ export function parseSearchQuery(query) {
     .map(word => [word, ...getRomajiSpellings(word).map(spelling => ` ${spelling}`)])
 }
 
+/** Reviews are prose, not names, so a term matches them only as it was typed. */
+export function getReviewTerm([typedPattern]) {
+  return [typedPattern]
+}
+
 export function matchesTerm(searchText, term) {
   return term.some(pattern => searchText.includes(pattern))
 }

@@ -1,9 +1,9 @@
 import { useCallback, useMemo, useState } from 'react'
 import { usePreferences } from '../context/PreferencesContext'
+import { SAKE_PAGE_SIZE } from '../domain/limits'
 import { usePageLimit } from './usePageLimit'
 import { useRepositoryQuery } from './useRepositoryQuery'
 
-const PAGE_SIZE = 30
 const NO_FILTERS = { types: [], prefectures: [] }
 
 const loadFilterOptions = repository => repository.listFilterOptions()
@@ -15,7 +15,7 @@ export function useSakeList() {
   const [filters, setFilters] = useState(NO_FILTERS)
   const { sortOrder } = preferences
   const listOptions = useMemo(() => ({ query, ...filters, sortOrder }), [filters, query, sortOrder])
-  const { limit, extendLimit } = usePageLimit(PAGE_SIZE, listOptions)
+  const { limit, extendLimit } = usePageLimit(SAKE_PAGE_SIZE, listOptions)
 
   const listQuery = useRepositoryQuery(
     useCallback(

@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Comparison } from '../components/compare/Comparison'
 import { ReviewPickerSheet } from '../components/compare/ReviewPickerSheet'
@@ -8,13 +8,15 @@ import { QueryFallback } from '../components/core/QueryFallback'
 import { Screen } from '../components/core/Screen'
 import { ScreenHeader } from '../components/core/ScreenHeader'
 import { MIN_COMPARED_REVIEW_COUNT } from '../domain/comparison'
-import { useComparison } from '../hooks/useComparison'
+import { useRepositoryQuery } from '../hooks/useRepositoryQuery'
 
 /** Route params: `{ sakeId, reviewIds? }`. Without `reviewIds`, the latest two saved reviews are compared. */
 export function CompareScreen({ navigation, route }) {
   const { t } = useTranslation()
   const { sakeId, reviewIds } = route.params
-  const query = useComparison(sakeId, reviewIds)
+  const query = useRepositoryQuery(
+    useCallback(repository => repository.getComparison(sakeId, reviewIds), [reviewIds, sakeId]),
+  )
   const [isPickerVisible, setIsPickerVisible] = useState(false)
 
   if (!query.data || query.data.reviews.length < MIN_COMPARED_REVIEW_COUNT) {

@@ -9,10 +9,9 @@ import { ScreenHeader } from '../components/core/ScreenHeader'
 import { ReviewList } from '../components/review/ReviewList'
 import { SakeOverview } from '../components/sake/SakeOverview'
 import { useRepository } from '../context/RepositoryContext'
+import { REVIEW_PAGE_SIZE } from '../domain/limits'
 import { usePageLimit } from '../hooks/usePageLimit'
 import { useRepositoryQuery } from '../hooks/useRepositoryQuery'
-
-const REVIEW_PAGE_SIZE = 20
 
 export function SakeDetailScreen({ navigation, route }) {
   const { t } = useTranslation()

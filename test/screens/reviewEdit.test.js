@@ -21,7 +21,7 @@ async function renderReviewEdit(stepName, review) {
   await pressTab(stepName)
 }
 
-function waitForReviews(expectedReviews) {
+function expectStoredReviews(expectedReviews) {
   return waitFor(async () => expect(await repository.listReviews(sake.id)).toMatchObject(expectedReviews))
 }
 
@@ -37,7 +37,9 @@ describe('input', () => {
 
     await pressButton('Save')
 
-    await waitForReviews([{ status: 'saved', tastedOn: getTodayDateString(), temperature: 'unknown', hue: 'amber' }])
+    await expectStoredReviews([
+      { status: 'saved', tastedOn: getTodayDateString(), temperature: 'unknown', hue: 'amber' },
+    ])
   })
 
   test('clears a selection on a second tap', async () => {
@@ -72,7 +74,7 @@ describe('input', () => {
 
     await chooseDate(new Date(2026, 11, 20, 23, 30))
 
-    await waitForReviews([{ tastedOn: '2026-12-20' }])
+    await expectStoredReviews([{ tastedOn: '2026-12-20' }])
   })
 
   test('returns to the date when Save finds it in the future', async () => {
@@ -105,7 +107,7 @@ describe('input', () => {
     await pressButton('Save')
 
     expect(await screen.findByText(/Until then it stays a draft/)).toBeOnTheScreen()
-    await waitForReviews([{ status: 'draft', place: 'Home' }])
+    await expectStoredReviews([{ status: 'draft', place: 'Home' }])
   })
 })
 
@@ -122,11 +124,11 @@ describe('draft', () => {
   test('is removed when its only input is cleared', async () => {
     await renderReviewEdit('Taste')
     await pressRadio(DRY)
-    await waitForReviews([{ sweetness: 2 }])
+    await expectStoredReviews([{ sweetness: 2 }])
 
     await pressRadio(DRY)
 
-    await waitForReviews([])
+    await expectStoredReviews([])
   })
 
   test('is written at once when the app goes to the background', async () => {
@@ -161,7 +163,7 @@ describe('draft', () => {
 
     await pressButton('Save review')
 
-    await waitForReviews([{ id: draft.id, status: 'saved' }])
+    await expectStoredReviews([{ id: draft.id, status: 'saved' }])
   })
 
   test('asks before leaving with a comment that is too long to store', async () => {
@@ -188,7 +190,7 @@ describe('on a full disk', () => {
 
     await pressButton('Retry')
 
-    await waitForReviews([{ status: 'draft', sweetness: 2 }])
+    await expectStoredReviews([{ status: 'draft', sweetness: 2 }])
     expect(screen.queryByText(/not stored yet/)).not.toBeOnTheScreen()
   })
 
@@ -229,7 +231,7 @@ describe('saved review', () => {
 
     await pressButton('Save')
 
-    await waitForReviews([{ id: review.id, status: 'saved', sweetness: 4 }])
+    await expectStoredReviews([{ id: review.id, status: 'saved', sweetness: 4 }])
   })
 
   test('cannot be emptied', async () => {

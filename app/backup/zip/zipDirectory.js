@@ -36,6 +36,7 @@ function parseCentralRecord(bytes) {
     name: decodeEntryName(bytes.subarray(CENTRAL_RECORD.length, nameEnd)),
     size: getUint32('size'),
     compressedSize: getUint32('compressedSize'),
+    isStored: getUint16('method') === SUPPORTED_METHODS.store,
     localOffset: getUint32('localOffset'),
     centralRecord: bytes.subarray(0, nameEnd + getUint16('extraLength') + getUint16('commentLength')),
   }
@@ -48,7 +49,7 @@ function parseCentralRecord(bytes) {
   return entry
 }
 
-/** Returns `{ name, size, compressedSize, localOffset, centralRecord }` for each entry, and reads no entry's data. */
+/** Returns `{ name, size, compressedSize, isStored, localOffset, centralRecord }` for each entry, and reads no entry's data. */
 export async function readZipEntries(reader) {
   assertWithinLimit('archiveByteCount', reader.size)
   const endRecord = await readEndRecord(reader)

@@ -44,6 +44,10 @@ export function verifyZipEntry(reader, entry) {
 }
 
 /** Returns the bytes of an `entry` that verifyZipEntry has accepted. */
-export function readVerifiedZipEntry(reader, entry) {
+export async function readVerifiedZipEntry(reader, entry) {
+  // jszip loops over every byte that it loads, which is slow without a JIT compiler. Stored data needs no decoding.
+  if (entry.isStored) {
+    return reader.read(entry.localOffset + (await verifyLocalHeader(reader, entry)), entry.size)
+  }
   return withZipObject(reader, entry, { checkCRC32: false }, zipObject => zipObject.async('uint8array'))
 }

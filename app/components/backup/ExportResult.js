@@ -22,16 +22,8 @@ export function ExportResult({ format, backupExport: { file, sharing, saving, is
           <Banner tone='notice' message={isSaved && t('backup.export.saved')} />
           <Banner message={saving.error && t('backup.export.saveFailed')} />
           <Banner message={sharing.error && t('backup.export.shareFailed')} />
-          <Button icon='export-variant' label={shareLabel} aria-label={shareLabel} onPress={sharing.run} />
-          {canSave && (
-            <Button
-              variant='secondary'
-              icon='folder-outline'
-              label={saveLabel}
-              aria-label={saveLabel}
-              onPress={saving.run}
-            />
-          )}
+          <Button icon='export-variant' label={shareLabel} onPress={sharing.run} />
+          {canSave && <Button variant='secondary' icon='folder-outline' label={saveLabel} onPress={saving.run} />}
         </>
       }
     >

@@ -1,6 +1,6 @@
 import { Text as NativeText } from 'react-native'
 import { useTheme } from 'react-native-paper'
-import { JAPANESE_FONT_SIZES, TEXT_VARIANTS } from '../../style/tokens'
+import { FONT_FAMILIES, JAPANESE_FONT_SIZES, TEXT_VARIANTS } from '../../style/tokens'
 
 const JAPANESE_CHARACTER = /[\u3040-\u30ff\u3400-\u9fff]/
 
@@ -15,7 +15,7 @@ export function Text({ variant = 'body', color = 'text', style, children, ...pro
       style={[
         TEXT_VARIANTS[variant],
         { color: colors[color] },
-        isJapaneseSerif && { fontSize: JAPANESE_FONT_SIZES[variant] },
+        isJapaneseSerif && { fontFamily: FONT_FAMILIES.serif, fontSize: JAPANESE_FONT_SIZES[variant] },
         style,
       ]}
       {...props}

@@ -19,7 +19,7 @@ function StepMarker({ stepNumber, isCurrent, hasInput }) {
   const idleColor = isChecked ? colors.textMuted : colors.outline
 
   return (
-    <View style={[styles.marker, { backgroundColor: isCurrent ? colors.primary : idleColor }]}>
+    <View aria-hidden style={[styles.marker, { backgroundColor: isCurrent ? colors.primary : idleColor }]}>
       {isChecked ? (
         <Icon name='check' size={16} color='background' />
       ) : (

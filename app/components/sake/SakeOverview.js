@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { MIN_COMPARED_REVIEW_COUNT } from '../../domain/comparison'
 import { SPACING } from '../../style/tokens'
 import { Button } from '../core/Button'
 import { Card } from '../core/Card'
@@ -11,7 +12,7 @@ import { SakeTitle } from './SakeTitle'
 /** Everything on Sake Detail above the review rows. */
 export function SakeOverview({ sake, hasReviewRows, onCompare }) {
   const { t } = useTranslation()
-  const canCompare = sake.reviewCount >= 2
+  const canCompare = sake.reviewCount >= MIN_COMPARED_REVIEW_COUNT
 
   return (
     <>

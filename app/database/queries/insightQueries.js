@@ -1,8 +1,7 @@
 import { AROMA_CODES } from '../../domain/aromaTypes'
-import { MAX_COMPARED_REVIEW_COUNT } from '../../domain/comparison'
 import { computeTasteProfile, MIN_LIKED_OVERALL, SCALE_TRAITS, TASTE_SCALE_FIELDS } from '../../domain/tasteProfile'
 import { CELSIUS_BY_TEMPERATURE, SAKE_TYPES } from '../../domain/vocabulary'
-import { AROMA_CODES_SQL, NEWEST_REVIEW_FIRST_SQL, parseReviewRow, REVIEW_SELECT_LIST } from '../reviewRows'
+import { AROMA_CODES_SQL } from '../reviewRows'
 import { COVER_FILE_PATH_SQL } from '../sakeRows'
 import { buildSelectList, toColumnName } from '../sql'
 
@@ -142,15 +141,4 @@ export function listMapPointSakes(connection, { aromaLevel, richnessLevel }, lim
 /** Returns up to `limit` liked sakes, highest overall impression first. */
 export function listLikedSakes(connection, limit = -1) {
   return listSakesByRating(connection, 'isLiked', [limit])
-}
-
-/** Returns those of `reviewIds` that are saved reviews of the sake, with their `aromaCodes`, newest first. */
-export async function listComparedReviews(connection, sakeId, reviewIds) {
-  const rows = await connection.getAllAsync(
-    `SELECT ${REVIEW_SELECT_LIST} FROM review
-     WHERE id IN (SELECT value FROM json_each(?)) AND sake_id = ? AND status = 'saved'
-     ORDER BY ${NEWEST_REVIEW_FIRST_SQL} LIMIT ?`,
-    [JSON.stringify(reviewIds), sakeId, MAX_COMPARED_REVIEW_COUNT],
-  )
-  return rows.map(parseReviewRow)
 }

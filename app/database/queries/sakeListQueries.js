@@ -1,5 +1,5 @@
 import { describeReviewMatch } from '../../domain/reviewMatch'
-import { matchesTerm, parseSearchQuery } from '../../domain/search'
+import { getReviewTerm, matchesTerm, parseSearchQuery } from '../../domain/search'
 import { AROMA_CODES_SQL, NEWEST_REVIEW_FIRST_SQL, parseReviewRow } from '../reviewRows'
 import { COVER_FILE_PATH_SQL } from '../sakeRows'
 import { buildTermConditions, buildTermParameters } from '../searchSql'
@@ -23,8 +23,9 @@ const CARD_SELECT_LIST = `
 
 /** Replaces each row's `searchText` with `reviewMatch`: what matched in its reviews, or null if its own facts did. */
 async function addReviewMatches(connection, rows, terms) {
-  const getReviewTerms = row => terms.filter(term => !matchesTerm(row.searchText, term))
-  const sakeIds = rows.filter(row => getReviewTerms(row).length > 0).map(row => row.id)
+  const reviewTerms = terms.map(getReviewTerm)
+  const getUnmatchedTerms = row => terms.filter(term => !matchesTerm(row.searchText, term)).map(getReviewTerm)
+  const sakeIds = rows.filter(row => getUnmatchedTerms(row).length > 0).map(row => row.id)
   const reviewsBySakeId = new Map(sakeIds.map(sakeId => [sakeId, []]))
 
   if (sakeIds.length > 0) {
@@ -33,9 +34,9 @@ async function addReviewMatches(connection, rows, terms) {
          ${AROMA_CODES_SQL} AS aromaCodes
        FROM review
        WHERE sake_id IN (SELECT value FROM json_each($sakeIds)) AND status = 'saved'
-         AND (${buildTermConditions('search_text', terms).join(' OR ')})
+         AND (${buildTermConditions('search_text', reviewTerms).join(' OR ')})
        ORDER BY ${NEWEST_REVIEW_FIRST_SQL}`,
-      { $sakeIds: JSON.stringify(sakeIds), ...buildTermParameters(terms) },
+      { $sakeIds: JSON.stringify(sakeIds), ...buildTermParameters(reviewTerms) },
     )
     reviewRows.forEach(row => reviewsBySakeId.get(row.sakeId).push(parseReviewRow(row)))
   }
@@ -43,7 +44,7 @@ async function addReviewMatches(connection, rows, terms) {
   return rows.map(row => {
     const { searchText, ...sake } = row
     const reviews = reviewsBySakeId.get(row.id)
-    return { ...sake, reviewMatch: reviews ? describeReviewMatch(reviews, getReviewTerms(row)) : null }
+    return { ...sake, reviewMatch: reviews ? describeReviewMatch(reviews, getUnmatchedTerms(row)) : null }
   })
 }
 
@@ -58,7 +59,7 @@ export async function listSakes(
 ) {
   const terms = parseSearchQuery(query)
   const sakeConditions = buildTermConditions('sake.search_text', terms)
-  const reviewConditions = buildTermConditions('review.search_text', terms)
+  const reviewConditions = buildTermConditions('review.search_text', terms.map(getReviewTerm))
   const conditions = sakeConditions.map(
     (sakeCondition, index) =>
       `(${sakeCondition} OR EXISTS (SELECT 1 ${SAVED_REVIEWS_SQL} AND ${reviewConditions[index]}))`,
