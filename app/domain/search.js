@@ -4,6 +4,9 @@ import { getRomajiSpellings, normalizeSearchText } from './textNormalization'
 
 export const MAX_SEARCH_TERM_COUNT = 12
 
+// Romaji names are often hyphenated where the kana reading has no break: Kaga-no-tsuki, かがのつき.
+const WORD_SEPARATOR = /[ \-・、]/
+
 // Dropped from longer queries, so that "that melon one at the station bar" searches for its three nouns.
 const STOP_WORDS = new Set(['a', 'an', 'and', 'at', 'from', 'in', 'of', 'one', 'that', 'the', 'with'])
 
@@ -65,7 +68,7 @@ export function buildDuplicateKey({ brandName, brewery }) {
  * The romaji of a kana word matches only at the start of a word, or "あ" would match every name with an "a".
  */
 export function parseSearchQuery(query) {
-  const words = [...new Set(normalizeSearchText(query).split(' '))].filter(Boolean)
+  const words = [...new Set(normalizeSearchText(query).split(WORD_SEPARATOR))].filter(Boolean)
   const contentWords = words.filter(word => !STOP_WORDS.has(word))
   return (contentWords.length > 0 ? contentWords : words)
     .slice(0, MAX_SEARCH_TERM_COUNT)

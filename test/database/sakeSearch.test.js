@@ -21,6 +21,7 @@ describe('by the facts of a sake', () => {
     ['hiragana for katakana', 'だっさい', { brandName: 'ダッサイ' }],
     ['romaji for kana', 'dassai', { brandName: '獺祭', brandNameReading: 'だっさい' }],
     ['romaji without long vowels', 'yuho', { brandName: '遊穂', brandNameReading: 'ゆうほ' }],
+    ['hyphenated romaji', 'Tsuki-no-fune', { brandName: '月ノ舟', brandNameReading: 'つきのふね' }],
     ['kana for romaji', 'だっさい', { brandName: 'Dassai' }],
     ['one kanji', '祭', { brandName: '獺祭' }],
     ['a name without its hyphens', 'tsukinofune', { brandName: 'Tsuki-no-fune' }],
