@@ -28,11 +28,11 @@ function createProject(displayName, overrides) {
   }
 }
 
-function createPlatformProject(platform) {
+function createPlatformProject(platform, otherPlatform) {
   return createProject(platform, {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/**/*.test.js'],
-    testPathIgnorePatterns: LOGIC_DIRECTORIES,
+    testPathIgnorePatterns: [...LOGIC_DIRECTORIES, `\\.${otherPlatform}\\.test\\.js$`],
     resolver: 'react-native-reanimated/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/test/support/setupNativeModules.js'],
   })
@@ -43,7 +43,7 @@ module.exports = {
   workerIdleMemoryLimit: '1500MB',
   projects: [
     createProject('logic', { testMatch: LOGIC_DIRECTORIES.map(directory => `${directory}**/*.test.js`) }),
-    createPlatformProject('ios'),
-    createPlatformProject('android'),
+    createPlatformProject('ios', 'android'),
+    createPlatformProject('android', 'ios'),
   ],
 }
