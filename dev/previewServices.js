@@ -1,13 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { randomUUID } from 'expo-crypto'
 import appConfig from '../app.json'
-import { documentPicker } from '../app/services/documentPicker'
 import { imageEncoder } from '../app/services/imageEncoder'
 import { imagePicker } from '../app/services/imagePicker'
 import { useSystemLocales } from '../app/services/useSystemLocales'
 import { isFaultEnabled } from './faults'
 import { BrowserDatePicker } from './standIns/BrowserDatePicker'
 import { browserDirectoryPicker } from './standIns/browserDirectoryPicker'
+import { browserDocumentPicker } from './standIns/browserDocumentPicker'
 import { createBrowserFileSystem } from './standIns/browserFileSystem'
 import { BrowserPager } from './standIns/BrowserPager'
 import { createBrowserSharing } from './standIns/browserSharing'
@@ -24,7 +24,7 @@ export async function createPreviewServices() {
     createId: randomUUID,
     DatePicker: BrowserDatePicker,
     directoryPicker: browserDirectoryPicker,
-    documentPicker,
+    documentPicker: browserDocumentPicker,
     fileSystem,
     haptics: { playSelection: doNothing },
     imageEncoder,

@@ -1,8 +1,8 @@
+import { PICKED_FILE_DIRECTORY, TEMPORARY_IMAGE_DIRECTORIES } from '../domain/cacheDirectories'
 import { PHOTO_DIRECTORY } from '../domain/photoPaths'
 import { EXPORT_DIRECTORY } from './exportFile'
 
-// The last three are where expo-document-picker, expo-image-picker and expo-image-manipulator leave their copies.
-const CACHE_DIRECTORIES = [EXPORT_DIRECTORY, 'DocumentPicker', 'ImagePicker', 'ImageManipulator']
+const CACHE_DIRECTORIES = [EXPORT_DIRECTORY, PICKED_FILE_DIRECTORY, ...TEMPORARY_IMAGE_DIRECTORIES]
 
 /** Deletes every record and every file that holds the user's notes or photos. Repeat it after a failure. */
 export async function deleteAllData({ repository, fileSystem }) {

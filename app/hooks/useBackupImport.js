@@ -3,7 +3,6 @@ import { logCleanupFailure } from '../backup/fileAccess'
 import { importBackup, inspectBackup } from '../backup/importBackup'
 import { useRepository } from '../context/RepositoryContext'
 import { useServices } from '../context/ServicesContext'
-import { classifyFileError } from '../domain/errors'
 import { useCancellableAction } from './useCancellableAction'
 
 /** Returns the `inspection` that picks and validates a `backup`, and the `merge` that yields a `summary`. */
@@ -24,9 +23,7 @@ export function useBackupImport() {
   })
 
   const inspection = useCancellableAction('opening', async controls => {
-    const file = await documentPicker.pickFile().catch(error => {
-      throw classifyFileError(error, fileSystem)
-    })
+    const file = await documentPicker.pickFile()
     if (!file) return
 
     setBackup(null)

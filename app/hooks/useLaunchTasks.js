@@ -22,7 +22,7 @@ export function useLaunchTasks() {
   useEffect(() => {
     async function runTasks() {
       const route = await takeInterruptedRoute(keyValueStore)
-      if (route) return navigation.navigate(route.name, { ...route.params, wasInterrupted: true })
+      if (route) return navigation.navigate(route.name, route.params)
       setPrompts({ snapshots: await repository.listFormSnapshots(), staleDrafts: await repository.listStaleDrafts() })
     }
 

@@ -45,10 +45,10 @@ export function usePhotoPicker({ form, autosaver, recordParams }) {
     setProgress(null)
   }
 
-  /** Stores the form before another app opens. Rejects if that fails, because the input could then be lost. */
-  async function prepareForInterruption() {
+  /** Stores the form before the 'picker' or the 'settings' open. Rejects if that fails, since input could be lost. */
+  async function prepareForInterruption(interruption) {
     if (!(await autosaver.flush({ isForced: true }))) throw new Error('Autosave failed before leaving the app')
-    await storeInterruptedRoute(keyValueStore, { name: route.name, params: recordParams })
+    await storeInterruptedRoute(keyValueStore, { name: route.name, params: { ...recordParams, interruption } })
   }
 
   async function endInterruption() {
@@ -63,7 +63,7 @@ export function usePhotoPicker({ form, autosaver, recordParams }) {
     setErrorCode(null)
     try {
       await repository.ensureOrphanedPhotosDeleted()
-      await prepareForInterruption()
+      await prepareForInterruption('picker')
       await addImages(await pickImages())
     } catch (error) {
       reportFailure(error, failureCode)
@@ -80,7 +80,7 @@ export function usePhotoPicker({ form, autosaver, recordParams }) {
 
   async function openSystemSettings() {
     try {
-      await prepareForInterruption()
+      await prepareForInterruption('settings')
       await services.openSystemSettings()
     } catch (error) {
       reportFailure(error, 'settings')
@@ -93,11 +93,18 @@ export function usePhotoPicker({ form, autosaver, recordParams }) {
     })
   }
 
-  const attachPendingPhotos = useEffectEvent(() => startPicker(imagePicker.getPendingPhotos, 'unreadable'))
-  const wasInterrupted = route.params?.wasInterrupted
+  const interruption = route.params?.interruption
+  async function getPendingPhotos() {
+    const uris = await imagePicker.getPendingPhotos()
+    // The picker cannot always recover its result after the system has ended the app.
+    if (uris.length === 0 && interruption === 'picker') setErrorCode('interrupted')
+    return uris
+  }
+
+  const attachPendingPhotos = useEffectEvent(() => startPicker(getPendingPhotos, 'unreadable'))
   useEffect(() => {
-    if (wasInterrupted) attachPendingPhotos()
-  }, [wasInterrupted])
+    if (interruption) attachPendingPhotos()
+  }, [interruption])
 
   // A photo whose autosave failed, or that finished after the form was discarded, has no reference to release it.
   const discardUnsavedPhotos = useEffectEvent(async () => {

@@ -3,10 +3,17 @@ import {
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
+  requestMediaLibraryPermissionsAsync,
 } from 'expo-image-picker'
+import { Platform } from 'react-native'
 
 // At quality 1 the picker passes the image on unchanged, so it is compressed only once, by imageEncoder.
 const PICKER_OPTIONS = { mediaTypes: ['images'], quality: 1 }
+
+/** On Android 9 (API 28) and earlier, the library opens the camera only with the permission to write storage. */
+function isStoragePermissionRequired() {
+  return Platform.OS === 'android' && Platform.Version <= 28
+}
 
 /** `assets` is null after a cancellation and absent from an error result. */
 function getAssetUris(result) {
@@ -17,7 +24,8 @@ function getAssetUris(result) {
 export const imagePicker = {
   async requestCameraPermission() {
     const { granted } = await requestCameraPermissionsAsync()
-    return granted
+    if (!granted || !isStoragePermissionRequired()) return granted
+    return (await requestMediaLibraryPermissionsAsync(true)).granted
   },
 
   takePhoto: async () => getAssetUris(await launchCameraAsync(PICKER_OPTIONS)),

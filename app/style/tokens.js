@@ -15,6 +15,7 @@ export const LIGHT_COLORS = {
   onError: '#ffffff',
   errorContainer: '#f9dedc',
   backdrop: 'rgba(28, 26, 23, 0.5)',
+  textSelection: 'rgba(217, 119, 87, 0.35)',
   pressed: 'rgba(41, 37, 33, 0.1)',
   labelTints: ['#dfe5ef', '#f0dfc6', '#f3dcd8', '#dde5d3', '#e6e0ee', '#d8e7e5'],
   aromaFamilies: {
@@ -44,6 +45,7 @@ export const DARK_COLORS = {
   onError: '#1c1a17',
   errorContainer: '#4d2321',
   backdrop: 'rgba(0, 0, 0, 0.65)',
+  textSelection: 'rgba(232, 151, 122, 0.35)',
   pressed: 'rgba(242, 239, 230, 0.12)',
   labelTints: ['#323c4f', '#4d3f29', '#503633', '#36422f', '#40384f', '#2e4442'],
   aromaFamilies: {
@@ -109,8 +111,11 @@ export const MIN_TOUCH_SIZE = 48
 export const ANIMATION_DURATION_MS = 200
 export const FLOATING_SHADOW = '0 4px 16px rgba(0, 0, 0, 0.22)'
 
-/** Caps the system text size in headers, tabs and buttons, whose single line cannot wrap. */
+/** Caps the system text size in headers, tabs, buttons and banners, which cannot wrap or do not scroll. */
 export const MAX_CONTROL_FONT_SCALE = 1.4
+
+/** Titles are large already, so they stop near 40 dp, as on Android 14, and a word still fits on one line. */
+export const MAX_TITLE_FONT_SCALES = { hero: 1.2, display: 1.3, title: 1.5, heading: 1.7 }
 
 export const TAB_BAR_HEIGHT = 60
 

@@ -1,12 +1,23 @@
+import { Mutex } from 'async-mutex'
+import { prepareDatabase } from '../../app/database/prepareDatabase'
 import { openDatabase } from '../../app/services/database'
 import { isFaultEnabled } from '../faults'
 
+// The app and the preview's controls each open a repository on one connection, so it is migrated once, here, and their
+// transactions take turns.
+const transactionMutex = new Mutex()
 let connectionPromise
 
-/** Returns the real expo-sqlite connection, behind the preview's fault switches. The app and the controls share it. */
+async function openMigratedDatabase() {
+  const connection = await openDatabase()
+  await prepareDatabase(connection)
+  return connection
+}
+
+/** Returns the real expo-sqlite connection, behind the preview's fault switches. */
 export async function openPreviewDatabase() {
   if (isFaultEnabled('databaseUnavailable')) throw new Error('Error code 14: unable to open database file')
-  connectionPromise ??= openDatabase()
+  connectionPromise ??= openMigratedDatabase()
   const connection = await connectionPromise
 
   return {
@@ -14,7 +25,7 @@ export async function openPreviewDatabase() {
     execAsync: sql => connection.execAsync(sql),
     getFirstAsync: (...args) => connection.getFirstAsync(...args),
     isInTransactionAsync: () => connection.isInTransactionAsync(),
-    withTransactionAsync: task => connection.withTransactionAsync(task),
+    withTransactionAsync: task => transactionMutex.runExclusive(() => connection.withTransactionAsync(task)),
 
     async getAllAsync(...args) {
       if (isFaultEnabled('readsFail')) throw new Error('Error code 10: disk I/O error')

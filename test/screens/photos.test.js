@@ -189,11 +189,11 @@ describe('failures leave the form intact', () => {
 })
 
 describe('when the system ends the app', () => {
-  async function relaunchDuringCamera() {
+  async function relaunchDuringCamera(pendingPhotoCount = 1) {
     services.imagePicker.takePhoto.mockReturnValue(new Promise(() => {}))
     await addPhotoFrom('Camera')
     await waitFor(() => expect(services.imagePicker.takePhoto).toHaveBeenCalled())
-    services.imagePicker.getPendingPhotos.mockResolvedValue(pickImages(1))
+    services.imagePicker.getPendingPhotos.mockResolvedValue(pickImages(pendingPhotoCount))
     await relaunchApp(services)
   }
 
@@ -214,6 +214,14 @@ describe('when the system ends the app', () => {
     await relaunchDuringCamera()
 
     expect(await findPhotoTile('Photo 1 of 1')).toBeOnTheScreen()
+  })
+
+  test('during the camera, the form says so if no photo is pending', async () => {
+    await renderApp(services, { name: 'SakeEdit' })
+
+    await relaunchDuringCamera(0)
+
+    expect(await screen.findByText(/^The app was closed before a photo arrived/)).toBeOnTheScreen()
   })
 
   test('during the system settings, Sake Edit returns with its values', async () => {

@@ -1,14 +1,39 @@
 import { getDocumentAsync } from 'expo-document-picker'
+import { Platform } from 'react-native'
+import { StorageFullError } from '../../app/domain/errors'
 import { documentPicker } from '../../app/services/documentPicker'
+import { disk, resetDisk } from '../support/fakeExpoFileSystem'
 
+jest.mock('expo-crypto', () => require('node:crypto'))
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }))
+jest.mock('expo-file-system', () => require('../support/fakeExpoFileSystem'))
 
-test('returns the cached copy of a file of any type', async () => {
-  const asset = { uri: 'file:///cache/DocumentPicker/1.zip', name: 'backup.zip', mimeType: 'application/octet-stream' }
-  getDocumentAsync.mockResolvedValue({ canceled: false, assets: [asset] })
+const PICKED_URI = Platform.select({ ios: 'file:///tmp/Inbox/backup.zip', android: 'content://downloads/17' })
+const PICKED_BYTES = Uint8Array.of(1, 2, 3)
 
-  expect(await documentPicker.pickFile()).toEqual({ uri: asset.uri, name: 'backup.zip' })
-  expect(getDocumentAsync).toHaveBeenCalledWith(expect.objectContaining({ type: '*/*', copyToCacheDirectory: true }))
+beforeEach(() => {
+  resetDisk()
+  disk.files.set(PICKED_URI, PICKED_BYTES)
+  getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri: PICKED_URI, name: 'backup.zip' }] })
+})
+
+test('returns a copy in the cache directory under the original name', async () => {
+  const { uri, name } = await documentPicker.pickFile()
+
+  expect({ uri, name }).toEqual({ uri: expect.stringMatching(/^file:\/\/\/cache\/import\//), name: 'backup.zip' })
+  expect(disk.files.get(uri)).toEqual(PICKED_BYTES)
+})
+
+test('accepts a file of any type', async () => {
+  await documentPicker.pickFile()
+
+  expect(getDocumentAsync).toHaveBeenLastCalledWith(expect.objectContaining({ type: '*/*' }))
+})
+
+test("keeps Android's original and removes iOS's temporary copy", async () => {
+  await documentPicker.pickFile()
+
+  expect(disk.files.has(PICKED_URI)).toBe(Platform.select({ ios: false, android: true }))
 })
 
 test('returns null after a cancellation', async () => {
@@ -17,8 +42,10 @@ test('returns null after a cancellation', async () => {
   expect(await documentPicker.pickFile()).toBeNull()
 })
 
-test('rejects when the file cannot be copied', async () => {
-  getDocumentAsync.mockRejectedValue(new Error('Failed to read the selected document'))
+test('reports a full disk and leaves no partial copy', async () => {
+  disk.isFull = true
 
-  await expect(documentPicker.pickFile()).rejects.toThrow('Failed to read')
+  await expect(documentPicker.pickFile()).rejects.toThrow(StorageFullError)
+
+  expect([...disk.files.keys()]).toEqual([PICKED_URI])
 })

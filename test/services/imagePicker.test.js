@@ -3,7 +3,9 @@ import {
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
+  requestMediaLibraryPermissionsAsync,
 } from 'expo-image-picker'
+import { Platform } from 'react-native'
 import { imagePicker } from '../../app/services/imagePicker'
 
 jest.mock('expo-image-picker', () => ({
@@ -11,6 +13,7 @@ jest.mock('expo-image-picker', () => ({
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
+  requestMediaLibraryPermissionsAsync: jest.fn(),
 }))
 
 const CANCELED_RESULT = { canceled: true, assets: null }
@@ -22,6 +25,14 @@ test.each([true, false])('reports a camera permission that is granted: %s', asyn
   requestCameraPermissionsAsync.mockResolvedValue({ granted, canAskAgain: false })
 
   expect(await imagePicker.requestCameraPermission()).toBe(granted)
+})
+
+test('counts a refused storage permission as a denied camera only on Android 9', async () => {
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(28)
+  requestCameraPermissionsAsync.mockResolvedValue({ granted: true })
+  requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: false })
+
+  expect(await imagePicker.requestCameraPermission()).toBe(Platform.select({ ios: true, android: false }))
 })
 
 test('returns the URI of a photo from the camera', async () => {

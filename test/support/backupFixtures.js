@@ -50,7 +50,7 @@ export async function createExportedNotebook() {
 
 /** Writes `archive` to the cache, as the document picker does, and returns its URI. */
 export function writePickedArchive(fileSystem, archive) {
-  const uri = fileSystem.getCacheUri('DocumentPicker/picked-file')
+  const uri = fileSystem.getCacheUri('import/picked-file')
   fileSystem.files.set(uri, new Uint8Array(archive))
   return uri
 }

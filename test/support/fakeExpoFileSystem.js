@@ -77,11 +77,16 @@ export class File {
     assertCondition(disk.files.delete(this.uri), `uri '${this.uri}' does not exist`)
   }
 
-  async move(destination, { overwrite } = {}) {
+  async copy(destination, { overwrite } = {}) {
     await waitForNativeThread()
     assertCondition(this.exists, `uri '${this.uri}' does not exist`)
     destination.create({ overwrite })
+    assertCondition(!disk.isFull, `Unable to write to ${destination.uri}`)
     disk.files.set(destination.uri, disk.files.get(this.uri))
+  }
+
+  async move(destination, options) {
+    await this.copy(destination, options)
     this.delete()
   }
 

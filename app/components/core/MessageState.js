@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight'
 import { SPACING } from '../../style/tokens'
 import { Icon } from './Icon'
 import { ScreenScrollView } from './ScreenScrollView'
@@ -7,11 +8,16 @@ import { TastingCup } from './TastingCup'
 import { Text } from './Text'
 
 /** Fills a screen for its empty, error or not-found state. The art is `icon` or the tasting cup; `children` are buttons. */
-export function MessageState({ icon, title, message, bottomClearance, children }) {
+export function MessageState({ icon, title, message, bottomClearance = SPACING.lg, children }) {
   const { colors } = useTheme()
+  // A search without results shows this state while its keyboard is open.
+  const keyboardHeight = useKeyboardHeight()
 
   return (
-    <ScreenScrollView bottomClearance={bottomClearance} contentContainerStyle={styles.content}>
+    <ScreenScrollView
+      bottomClearance={Math.max(bottomClearance, keyboardHeight)}
+      contentContainerStyle={styles.content}
+    >
       {icon ? (
         <View style={[styles.iconCircle, { backgroundColor: colors.surface }]}>
           <Icon name={icon} size={40} color='textMuted' />

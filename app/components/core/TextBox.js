@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import { StyleSheet, TextInput, View } from 'react-native'
+import { Platform, StyleSheet, TextInput, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
 import { CORNER_RADIUS, MIN_TOUCH_SIZE, SPACING, TEXT_VARIANTS } from '../../style/tokens'
 
@@ -17,7 +17,9 @@ export function TextBox({ label, hasError = false, leading, trailing, onBlur, on
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.textMuted}
-        selectionColor={colors.accent}
+        // Android paints the highlight as given. iOS also uses this color for the cursor, and lightens it itself.
+        selectionColor={Platform.OS === 'android' ? colors.textSelection : colors.primary}
+        selectionHandleColor={colors.primary}
         cursorColor={colors.primary}
         keyboardAppearance={dark ? 'dark' : 'light'}
         autoComplete='off'
