@@ -37,7 +37,7 @@ export function AgeGateScreen() {
       <ScreenScrollView bottomClearance={SPACING.xl} contentContainerStyle={styles.content}>
         <View style={styles.introduction}>
           <TastingCup size={164} hue='pale_yellow' />
-          <Text variant='hero' role='heading' maxFontSizeMultiplier={1.2} style={styles.name}>
+          <Text variant='hero' role='heading' style={styles.name}>
             {t('common.appName')}
           </Text>
           <Text variant='quote' color='textMuted' style={styles.centeredText}>

@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next'
 import { Comparison } from '../components/compare/Comparison'
 import { ReviewPickerSheet } from '../components/compare/ReviewPickerSheet'
 import { Button } from '../components/core/Button'
+import { IconButton } from '../components/core/IconButton'
 import { MessageState } from '../components/core/MessageState'
 import { QueryFallback } from '../components/core/QueryFallback'
 import { Screen } from '../components/core/Screen'
 import { ScreenHeader } from '../components/core/ScreenHeader'
 import { MIN_COMPARED_REVIEW_COUNT } from '../domain/comparison'
 import { useRepositoryQuery } from '../hooks/useRepositoryQuery'
+import { useIsLargeText } from '../style/useIsLargeText'
 
 /** Route params: `{ sakeId, reviewIds? }`. Without `reviewIds`, the latest two saved reviews are compared. */
 export function CompareScreen({ navigation, route }) {
@@ -18,6 +20,7 @@ export function CompareScreen({ navigation, route }) {
     useCallback(repository => repository.getComparison(sakeId, reviewIds), [reviewIds, sakeId]),
   )
   const [isPickerVisible, setIsPickerVisible] = useState(false)
+  const isLargeText = useIsLargeText()
 
   if (!query.data || query.data.reviews.length < MIN_COMPARED_REVIEW_COUNT) {
     return (
@@ -37,12 +40,19 @@ export function CompareScreen({ navigation, route }) {
   }
 
   const { sake, reviews } = query.data
+  const pickerButtonProps = { label: t('compare.picker.title'), onPress: () => setIsPickerVisible(true) }
   return (
     <Screen>
       <ScreenHeader
         title={t('compare.title')}
         onBack={navigation.goBack}
-        actions={<Button variant='text' label={t('compare.picker.title')} onPress={() => setIsPickerVisible(true)} />}
+        actions={
+          isLargeText ? (
+            <IconButton icon='format-list-checks' color='primary' {...pickerButtonProps} />
+          ) : (
+            <Button variant='text' {...pickerButtonProps} />
+          )
+        }
       />
       <Comparison brandName={sake.brandName} reviews={reviews} />
       <ReviewPickerSheet

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
 import { useAnnouncement } from '../../hooks/useAnnouncement'
-import { CORNER_RADIUS, MIN_TOUCH_SIZE, SPACING } from '../../style/tokens'
+import { CORNER_RADIUS, MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '../../style/tokens'
 import { Button } from './Button'
 import { Icon } from './Icon'
 import { Text } from './Text'
@@ -21,7 +21,7 @@ export function Banner({ message, tone = 'error', actionLabel, onAction }) {
   return (
     <View style={[styles.banner, { backgroundColor: colors[backgroundColor] }]}>
       <Icon name={icon} size={20} color={iconColor} />
-      <Text variant='label' role='alert' style={styles.message}>
+      <Text variant='label' role='alert' maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} style={styles.message}>
         {message}
       </Text>
       {onAction && <Button variant='text' label={actionLabel} textColor={colors.text} onPress={onAction} />}

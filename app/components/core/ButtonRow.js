@@ -1,7 +1,10 @@
 import { StyleSheet, View } from 'react-native'
 import { SPACING } from '../../style/tokens'
 
-/** Two children side by side: an optional secondary Button, and the primary one, which takes the remaining width. */
+/**
+ * Two children side by side: an optional secondary Button, and the primary one, which takes the remaining width, or
+ * the next row if its label needs more.
+ */
 export function ButtonRow({ children: [secondaryButton, primaryButton] }) {
   return (
     <View style={styles.row}>
@@ -12,6 +15,6 @@ export function ButtonRow({ children: [secondaryButton, primaryButton] }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  primary: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },
+  primary: { maxWidth: '100%', flexGrow: 1 },
 })

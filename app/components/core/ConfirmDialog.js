@@ -20,13 +20,13 @@ export function ConfirmDialog({ confirmLabel, cancelLabel, onConfirm, onDismiss,
       onDismiss={dismissDialog}
       actions={
         <>
+          <WriteErrorBanner error={confirmation.error} message={t('common.errors.deleteFailed')} />
           <Button variant='destructive' label={confirmLabel ?? t('common.delete')} onPress={confirmation.run} />
           <Button variant='outlined' label={cancelLabel ?? t('common.cancel')} onPress={dismissDialog} />
         </>
       }
     >
       {children}
-      <WriteErrorBanner error={confirmation.error} message={t('common.errors.deleteFailed')} />
     </Dialog>
   )
 }

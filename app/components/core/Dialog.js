@@ -3,7 +3,10 @@ import { SPACING } from '../../style/tokens'
 import { ModalSurface } from './ModalSurface'
 import { Text } from './Text'
 
-/** A centered question. `actions` are Buttons, stacked with the main one first, so that long labels always fit. */
+/**
+ * A centered question. `actions` are Buttons, stacked with the main one first, so that long labels always fit. An
+ * error Banner belongs above them in `actions`, where it cannot be scrolled out of view.
+ */
 export function Dialog({ isVisible, title, message, onDismiss, actions, children }) {
   return (
     <ModalSurface isVisible={isVisible} title={title} onDismiss={onDismiss} style={styles.surface}>

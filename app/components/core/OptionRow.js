@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
 import { CORNER_RADIUS, MIN_TOUCH_SIZE, SPACING } from '../../style/tokens'
+import { useIsLargeText } from '../../style/useIsLargeText'
 import { Icon } from './Icon'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
@@ -23,6 +24,12 @@ export function OptionRow({
 }) {
   const { colors } = useTheme()
   const selectionIcon = SELECTION_ICONS[role]?.[isSelected ? 'selected' : 'unselected']
+  const isDetailStacked = useIsLargeText() && Boolean(description)
+  const detailText = detail && (
+    <Text variant='label' color='textMuted'>
+      {detail}
+    </Text>
+  )
 
   return (
     <Touchable
@@ -43,12 +50,9 @@ export function OptionRow({
             {description}
           </Text>
         )}
+        {isDetailStacked && detailText}
       </View>
-      {detail && (
-        <Text variant='label' color='textMuted'>
-          {detail}
-        </Text>
-      )}
+      {!isDetailStacked && detailText}
     </Touchable>
   )
 }

@@ -1,6 +1,6 @@
 import { Text as NativeText } from 'react-native'
 import { useTheme } from 'react-native-paper'
-import { FONT_FAMILIES, JAPANESE_FONT_SIZES, TEXT_VARIANTS } from '../../style/tokens'
+import { FONT_FAMILIES, JAPANESE_FONT_SIZES, MAX_TITLE_FONT_SCALES, TEXT_VARIANTS } from '../../style/tokens'
 
 const JAPANESE_CHARACTER = /[\u3040-\u30ff\u3400-\u9fff]/
 
@@ -12,6 +12,7 @@ export function Text({ variant = 'body', color = 'text', style, children, ...pro
 
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_TITLE_FONT_SCALES[variant]}
       style={[
         TEXT_VARIANTS[variant],
         { color: colors[color] },

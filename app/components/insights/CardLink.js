@@ -24,7 +24,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     marginHorizontal: -SPACING.sm,
     marginBottom: -SPACING.md,
-    paddingHorizontal: SPACING.sm,
+    padding: SPACING.sm,
     borderRadius: CORNER_RADIUS,
   },
   label: { flex: 1 },

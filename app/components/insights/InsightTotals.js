@@ -1,11 +1,19 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { SPACING } from '../../style/tokens'
+import { useIsLargeText } from '../../style/useIsLargeText'
 import { Text } from '../core/Text'
 
 function Figure({ label, text, spokenText = text }) {
+  const isLargeText = useIsLargeText()
+
   return (
-    <View accessible role='group' aria-label={`${label}, ${spokenText}`} style={styles.figure}>
+    <View
+      accessible
+      role='group'
+      aria-label={`${label}, ${spokenText}`}
+      style={[styles.figure, isLargeText && styles.halfRowFigure]}
+    >
       <Text variant='title'>{text}</Text>
       <Text variant='caption' color='textMuted'>
         {label}
@@ -38,4 +46,5 @@ export function InsightTotals({ insights }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   figure: { flexGrow: 1, minWidth: 60, alignItems: 'center' },
+  halfRowFigure: { minWidth: '40%' },
 })

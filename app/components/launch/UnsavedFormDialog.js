@@ -22,12 +22,11 @@ export function UnsavedFormDialog({ snapshot, onContinue, onDiscard, onDismiss }
       onDismiss={onDismiss}
       actions={
         <>
+          <WriteErrorBanner error={discard.error} message={t('common.errors.deleteFailed')} />
           <Button label={t('common.recovery.continue')} onPress={onContinue} />
           <Button variant='outlined' label={t('common.recovery.discard')} onPress={discard.run} />
         </>
       }
-    >
-      <WriteErrorBanner error={discard.error} message={t('common.errors.deleteFailed')} />
-    </Dialog>
+    />
   )
 }

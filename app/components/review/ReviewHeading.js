@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { TASTING_CRITERIA } from '../../domain/criteria'
 import { formatCriterionValue, formatDate, formatTemperature, joinDetails } from '../../domain/labels'
 import { SPACING } from '../../style/tokens'
+import { useIsLargeText } from '../../style/useIsLargeText'
 import { TagList } from '../core/TagList'
 import { TastingCup } from '../core/TastingCup'
 import { Text } from '../core/Text'
@@ -10,6 +11,7 @@ import { Text } from '../core/Text'
 /** The cup in the review's color, its date and context, and a chip for the temperature and each color choice. */
 export function ReviewHeading({ review }) {
   const { t } = useTranslation()
+  const isStacked = useIsLargeText()
   const context = joinDetails([
     review.place,
     review.foodPairing && t('review.detail.withFood', { food: review.foodPairing }),
@@ -24,9 +26,9 @@ export function ReviewHeading({ review }) {
 
   return (
     <>
-      <View style={styles.heading}>
+      <View style={isStacked ? styles.stackedHeading : styles.heading}>
         <TastingCup size={80} hue={review.hue} clarity={review.clarity} />
-        <View style={styles.text}>
+        <View style={!isStacked && styles.text}>
           <Text variant='display' role='heading' style={styles.date}>
             {formatDate(t, review.tastedOn, 'long')}
           </Text>
@@ -44,6 +46,7 @@ export function ReviewHeading({ review }) {
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  stackedHeading: { alignItems: 'flex-start', gap: SPACING.sm },
   text: { flex: 1 },
   // The longest English date fits beside the cup on a 360 dp screen.
   date: { fontSize: 28, lineHeight: 36 },

@@ -5,6 +5,7 @@ import { useTheme } from 'react-native-paper'
 import { formatDate, formatTemperature, joinDetails } from '../../domain/labels'
 import { formatSelection, getKeySelections } from '../../domain/reviewSummary'
 import { CORNER_RADIUS, MIN_TOUCH_SIZE, SPACING } from '../../style/tokens'
+import { useIsLargeText } from '../../style/useIsLargeText'
 import { DraftBadge } from '../core/DraftBadge'
 import { IconButton } from '../core/IconButton'
 import { TagList } from '../core/TagList'
@@ -15,6 +16,7 @@ import { Touchable } from '../core/Touchable'
 export const ReviewRow = memo(function ReviewRow({ review, onOpen, onDeleteDraft }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
+  const contextLineCount = useIsLargeText() ? 3 : 1
   const isDraft = review.status === 'draft'
   const date = formatDate(t, review.tastedOn)
   const context = joinDetails([
@@ -36,7 +38,7 @@ export const ReviewRow = memo(function ReviewRow({ review, onOpen, onDeleteDraft
             <Text variant='bodyBold'>{date}</Text>
             {isDraft && <DraftBadge />}
           </View>
-          <Text variant='label' color='textMuted' numberOfLines={1} style={styles.context}>
+          <Text variant='label' color='textMuted' numberOfLines={contextLineCount} style={styles.context}>
             {context}
           </Text>
         </View>
@@ -72,7 +74,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
-  date: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  date: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   context: { flexShrink: 1 },
   deleteButton: { position: 'absolute', right: 0 },
 })

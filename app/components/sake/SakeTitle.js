@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { formatOrigin, formatType } from '../../domain/labels'
 import { SPACING } from '../../style/tokens'
+import { useIsLargeText } from '../../style/useIsLargeText'
 import { Text } from '../core/Text'
 import { FactLink } from './FactLink'
 
@@ -9,6 +10,7 @@ export function SakeTitle({ sake }) {
   const { t } = useTranslation()
   const type = formatType(t, sake.type)
   const origin = formatOrigin(t, sake)
+  const isStacked = useIsLargeText()
 
   return (
     <View>
@@ -20,7 +22,7 @@ export function SakeTitle({ sake }) {
           {sake.brandNameReading}
         </Text>
       )}
-      <View style={styles.facts}>
+      <View style={!isStacked && styles.facts}>
         <FactLink
           label={`${t('sake.field.type.label')}, ${type}`}
           glossaryEntryId={sake.type ? `type.${sake.type}` : 'field.type'}
@@ -33,7 +35,7 @@ export function SakeTitle({ sake }) {
           <FactLink
             label={origin}
             glossaryEntryId={sake.brewery ? 'field.brewery' : 'field.prefecture'}
-            style={styles.origin}
+            style={!isStacked && styles.origin}
           >
             <Text variant='label' color='textMuted'>
               {origin}

@@ -51,6 +51,11 @@ export function DeleteAllDialog({ isVisible, onDeleted, onDismiss }) {
       onDismiss={deletion.isPending ? undefined : dismissDialog}
       actions={
         <>
+          {deletion.error && (
+            <Banner
+              message={t(`settings.deleteAll.${isStorageFullError(deletion.error) ? 'storageFull' : 'failed'}`)}
+            />
+          )}
           <Button
             variant='destructive'
             label={t('settings.deleteAll.confirm')}
@@ -70,9 +75,6 @@ export function DeleteAllDialog({ isVisible, onDeleted, onDismiss }) {
         autoCorrect={false}
         onChangeText={text => setIsConfirmed(isConfirmationWord(text))}
       />
-      {deletion.error && (
-        <Banner message={t(`settings.deleteAll.${isStorageFullError(deletion.error) ? 'storageFull' : 'failed'}`)} />
-      )}
     </Dialog>
   )
 }
