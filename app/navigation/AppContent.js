@@ -1,7 +1,7 @@
 import { useEffect } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
-import { Portal } from 'react-native-paper'
 import { LoadingState } from '../components/core/LoadingState'
+import { ModalHost } from '../components/core/ModalHost'
 import { Screen } from '../components/core/Screen'
 import { GlossaryProvider } from '../components/guide/GlossaryProvider'
 import { usePreferences } from '../context/PreferencesContext'
@@ -38,11 +38,11 @@ export function AppContent({ initialNavigationState }) {
     <RepositoryContext value={repository}>
       <ErrorBoundary FallbackComponent={RenderErrorScreen}>
         {/* Dialogs and sheets render in this host, inside the repository's context and the error boundary. */}
-        <Portal.Host>
+        <ModalHost>
           <GlossaryProvider>
             <RootNavigator initialState={initialNavigationState} />
           </GlossaryProvider>
-        </Portal.Host>
+        </ModalHost>
       </ErrorBoundary>
     </RepositoryContext>
   )

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
 import { Icon } from '../components/core/Icon'
 import { IconButton } from '../components/core/IconButton'
+import { TabList } from '../components/core/TabList'
 import { Text } from '../components/core/Text'
 import { Touchable } from '../components/core/Touchable'
 import { CORNER_RADIUS, FLOATING_SHADOW, MAX_CONTROL_FONT_SCALE, SPACING, TAB_BAR_HEIGHT } from '../style/tokens'
@@ -24,7 +25,7 @@ export function FloatingTabBar({ state, navigation, insets }) {
   return (
     <View style={[styles.container, { bottom: insets.bottom + SPACING.md }]}>
       <View style={[styles.shadow, { backgroundColor: colors.surfaceRaised }]}>
-        <View role='tablist' style={styles.tabs}>
+        <TabList style={styles.tabs}>
           {state.routes.map((route, index) => {
             const isSelected = index === state.index
             const color = isSelected ? 'primary' : 'textMuted'
@@ -49,7 +50,7 @@ export function FloatingTabBar({ state, navigation, insets }) {
               </Touchable>
             )
           })}
-        </View>
+        </TabList>
       </View>
       <View style={[styles.addButtonShadow, { backgroundColor: colors.primary }]}>
         <IconButton

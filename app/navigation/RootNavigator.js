@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { useTranslation } from 'react-i18next'
 import { useTheme } from 'react-native-paper'
+import { useReducedMotion } from 'react-native-reanimated'
 import { AboutScreen } from '../screens/AboutScreen'
 import { BackupExportScreen } from '../screens/BackupExportScreen'
 import { BackupImportScreen } from '../screens/BackupImportScreen'
@@ -25,6 +26,7 @@ const Stack = createNativeStackNavigator()
 export function RootNavigator({ initialState }) {
   const { t } = useTranslation()
   const { dark } = useTheme()
+  const animation = useReducedMotion() ? 'fade' : 'default'
 
   return (
     <NavigationContainer
@@ -32,7 +34,7 @@ export function RootNavigator({ initialState }) {
       initialState={initialState}
       documentTitle={{ formatter: () => t('common.appName') }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
         <Stack.Screen name='Tabs' component={TabNavigator} />
         <Stack.Screen name='SakeDetail' component={SakeDetailScreen} getId={({ params }) => params.sakeId} />
         <Stack.Screen name='SakeEdit' component={SakeEditScreen} />

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { IconButton } from '../components/core/IconButton'
 import { Text } from '../components/core/Text'
 import { ZoomableGallery } from '../components/photo/ZoomableGallery'
+import { useAnnouncement } from '../hooks/useAnnouncement'
 import { MAX_CONTROL_FONT_SCALE, PHOTO_COLORS, SPACING } from '../style/tokens'
 
 /** Route parameters: `photos` and `initialIndex`. */
@@ -15,6 +16,8 @@ export function PhotoViewerScreen({ navigation, route }) {
   const { photos, initialIndex } = route.params
   const [index, setIndex] = useState(initialIndex)
   const galleryRef = useRef(null)
+  const position = t('photo.position', { number: index + 1, count: photos.length })
+  useAnnouncement(position)
 
   function renderStepButton(icon, label, nextIndex) {
     const isDisabled = !photos[nextIndex]
@@ -44,12 +47,18 @@ export function PhotoViewerScreen({ navigation, route }) {
           {t('photo.zoomHint')}
         </Text>
       </View>
-      <ZoomableGallery ref={galleryRef} photos={photos} initialIndex={initialIndex} onIndexChange={setIndex} />
+      <ZoomableGallery
+        ref={galleryRef}
+        photos={photos}
+        initialIndex={initialIndex}
+        currentIndex={index}
+        onIndexChange={setIndex}
+      />
       {photos.length > 1 && (
         <View style={styles.bar}>
           {renderStepButton('chevron-left', t('photo.previous'), index - 1)}
           <Text maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} style={styles.text}>
-            {t('photo.position', { number: index + 1, count: photos.length })}
+            {position}
           </Text>
           {renderStepButton('chevron-right', t('photo.next'), index + 1)}
         </View>

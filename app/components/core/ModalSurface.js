@@ -3,8 +3,14 @@ import { useTranslation } from 'react-i18next'
 import { Keyboard, StyleSheet, View } from 'react-native'
 import { useKeyboardState } from 'react-native-keyboard-controller'
 import { Modal, Portal, useTheme } from 'react-native-paper'
+import { useReducedMotion } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useModalRegistration } from '../../context/ModalContext'
+import { useAnnouncement } from '../../hooks/useAnnouncement'
 import { SPACING } from '../../style/tokens'
+
+// PaperProvider ignores the reduced motion setting when it is given a theme, and overwrites that theme's scale.
+const REDUCED_MOTION_THEME = { animation: { scale: 0 } }
 
 /**
  * The Paper modal behind Dialog and Sheet. It stays above the keyboard. Without `onDismiss` it cannot be dismissed.
@@ -15,6 +21,9 @@ export function ModalSurface({ isVisible, title, onDismiss, isBottomAligned = fa
   const { colors } = useTheme()
   const insets = useSafeAreaInsets()
   const keyboardHeight = useKeyboardState(state => (isVisible && state.isVisible ? state.height : 0))
+  const isMotionReduced = useReducedMotion()
+  useModalRegistration(isVisible)
+  useAnnouncement(isVisible && title)
 
   useEffect(() => {
     if (isVisible) Keyboard.dismiss()
@@ -28,6 +37,7 @@ export function ModalSurface({ isVisible, title, onDismiss, isBottomAligned = fa
     <Portal>
       <Modal
         visible={isVisible}
+        theme={isMotionReduced ? REDUCED_MOTION_THEME : undefined}
         dismissable={Boolean(onDismiss)}
         onDismiss={onDismiss}
         overlayAccessibilityLabel={t('common.close')}

@@ -2,6 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { buildFieldSearchText, matchesTerm, parseSearchQuery } from '../../domain/search'
+import { useAnnouncement } from '../../hooks/useAnnouncement'
 import { SPACING } from '../../style/tokens'
 import { OptionRow } from './OptionRow'
 import { SearchBox } from './SearchBox'
@@ -20,6 +21,8 @@ function OptionList({ title, options, role, selectedValues, searchPlaceholder, o
   const { t } = useTranslation()
   const [query, setQuery] = useState('')
   const visibleOptions = filterOptions(options, query)
+  const noMatchesMessage = visibleOptions.length === 0 && t('common.noMatches', { query })
+  useAnnouncement(noMatchesMessage)
 
   return (
     <>
@@ -40,9 +43,9 @@ function OptionList({ title, options, role, selectedValues, searchPlaceholder, o
             />
           ))}
         </View>
-        {visibleOptions.length === 0 && (
+        {noMatchesMessage && (
           <Text color='textMuted' style={styles.noMatches}>
-            {t('common.noMatches', { query })}
+            {noMatchesMessage}
           </Text>
         )}
       </ScrollView>

@@ -32,6 +32,7 @@ export function TextField({ name, header, maxLength, requiredMessage, suggestion
         label={header.title}
         value={value}
         hasError={fieldState.invalid}
+        accessibilityHint={fieldState.invalid ? errorMessage : undefined}
         onChangeText={onChange}
         onFocus={() => setWasFocused(true)}
         onBlur={onBlur}

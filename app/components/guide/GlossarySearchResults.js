@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { searchGlossary } from '../../domain/glossary'
+import { useAnnouncement } from '../../hooks/useAnnouncement'
 import { Button } from '../core/Button'
 import { MessageState } from '../core/MessageState'
 import { ScreenScrollView } from '../core/ScreenScrollView'
@@ -9,6 +10,7 @@ import { GlossaryRow } from './GlossaryRow'
 export function GlossarySearchResults({ query, onOpenEntry, onClearQuery }) {
   const { t } = useTranslation()
   const entries = searchGlossary(t, query)
+  useAnnouncement(entries.length === 0 && t('glossary.noResultsTitle'))
 
   if (entries.length === 0) {
     return (

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next'
 import { getGlossaryEntry } from '../../domain/glossary'
-import { useAnnouncement } from '../../hooks/useAnnouncement'
 import { Button } from '../core/Button'
 import { Sheet } from '../core/Sheet'
 import { GlossaryEntryDetails } from './GlossaryEntryDetails'
@@ -10,7 +9,6 @@ export function GlossarySheet({ isVisible, entryId, previousEntryId, onOpenEntry
   const { t } = useTranslation()
   const entry = entryId && getGlossaryEntry(t, entryId)
   const backLabel = previousEntryId && t('glossary.backTo', { title: getGlossaryEntry(t, previousEntryId).title })
-  useAnnouncement(isVisible && entry.title)
 
   return (
     <Sheet

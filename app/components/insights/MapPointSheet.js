@@ -6,13 +6,12 @@ import { formatMapPosition } from '../../domain/flavorMapText'
 import { formatOrigin, formatType, joinDetails } from '../../domain/labels'
 import { usePageLimit } from '../../hooks/usePageLimit'
 import { useRepositoryQuery } from '../../hooks/useRepositoryQuery'
-import { CORNER_RADIUS, SPACING } from '../../style/tokens'
+import { SPACING } from '../../style/tokens'
 import { Banner } from '../core/Banner'
 import { Icon } from '../core/Icon'
 import { Sheet } from '../core/Sheet'
 import { Text } from '../core/Text'
-import { Touchable } from '../core/Touchable'
-import { SakeThumbnail } from '../sake/SakeThumbnail'
+import { SakeButton } from '../sake/SakeButton'
 import { MapLegendItem } from './MapLegendItem'
 
 const PAGE_SIZE = 30
@@ -24,26 +23,26 @@ function SakeRow({ sake, onPress }) {
   const label = [sake.brandName, details, sake.isLiked && t('insights.map.liked')].filter(Boolean).join(', ')
 
   return (
-    <View style={styles.container}>
-      <Touchable aria-label={label} onPress={() => onPress(sake.id)} style={styles.row}>
-        <View style={styles.details}>
-          <Text variant='heading' numberOfLines={2}>
-            {sake.brandName}
+    <SakeButton
+      sake={sake}
+      thumbnailWidth={THUMBNAIL_WIDTH}
+      padding={SPACING.sm}
+      aria-label={label}
+      onPress={() => onPress(sake.id)}
+    >
+      <View style={styles.details}>
+        <Text variant='heading' numberOfLines={2}>
+          {sake.brandName}
+        </Text>
+        {details !== '' && (
+          <Text variant='caption' color='textMuted' numberOfLines={2}>
+            {details}
           </Text>
-          {details !== '' && (
-            <Text variant='caption' color='textMuted' numberOfLines={2}>
-              {details}
-            </Text>
-          )}
-        </View>
-        {sake.isLiked && <MapLegendItem isLiked />}
-        <Icon name='chevron-right' size={20} color='textMuted' />
-      </Touchable>
-      {/* Outside the button, because a label tile's initial is not part of the button's name. */}
-      <View style={styles.thumbnail}>
-        <SakeThumbnail sake={sake} width={THUMBNAIL_WIDTH} />
+        )}
       </View>
-    </View>
+      {sake.isLiked && <MapLegendItem isLiked />}
+      <Icon name='chevron-right' size={20} color='textMuted' />
+    </SakeButton>
   )
 }
 
@@ -78,22 +77,13 @@ export function MapPointSheet({ point, isVisible, onDismiss }) {
         renderItem={({ item }) => <SakeRow sake={item} onPress={openSake} />}
         onEndReached={() => extendLimit(query.data?.length)}
         windowSize={5}
+        contentContainerStyle={styles.list}
       />
     </Sheet>
   )
 }
 
 const styles = StyleSheet.create({
-  container: { justifyContent: 'center', marginHorizontal: SPACING.sm },
-  row: {
-    minHeight: 68,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    padding: SPACING.sm,
-    paddingLeft: SPACING.sm + THUMBNAIL_WIDTH + SPACING.md,
-    borderRadius: CORNER_RADIUS,
-  },
-  thumbnail: { position: 'absolute', left: SPACING.sm, pointerEvents: 'none' },
+  list: { paddingHorizontal: SPACING.sm },
   details: { flex: 1 },
 })

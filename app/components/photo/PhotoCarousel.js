@@ -1,18 +1,14 @@
 import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useServices } from '../../context/ServicesContext'
 import { CORNER_RADIUS, SPACING } from '../../style/tokens'
-import { Touchable } from '../core/Touchable'
-import { MissingPhoto } from './MissingPhoto'
 import { PageIndicator } from './PageIndicator'
-import { PhotoImage } from './PhotoImage'
+import { PhotoButton } from './PhotoButton'
 
 const PHOTO_HEIGHT = 208
 
 function PhotoPages({ photos }) {
-  const { t } = useTranslation()
   const navigation = useNavigation()
   const { Pager } = useServices()
   const [pageIndex, setPageIndex] = useState(0)
@@ -20,19 +16,15 @@ function PhotoPages({ photos }) {
   return (
     <View>
       <Pager style={styles.pager} onPageSelected={event => setPageIndex(event.nativeEvent.position)}>
-        {photos.map(({ id, filePath, width, height }, index) => (
+        {photos.map(({ id, width, height }, index) => (
           <View key={id} collapsable={false} style={styles.page}>
-            <Touchable
-              aria-label={t('photo.position', { number: index + 1, count: photos.length })}
+            <PhotoButton
+              photos={photos}
+              index={index}
               onPress={() => navigation.navigate('PhotoViewer', { photos, initialIndex: index })}
               style={styles.page}
-            >
-              <PhotoImage
-                filePath={filePath}
-                fallback={<MissingPhoto style={[styles.photo, { aspectRatio: width / height }]} />}
-                style={[styles.photo, { aspectRatio: width / height }]}
-              />
-            </Touchable>
+              imageStyle={[styles.photo, { aspectRatio: width / height }]}
+            />
           </View>
         ))}
       </Pager>

@@ -3,7 +3,7 @@ import { useState } from 'react'
 import { useServices } from '../../context/ServicesContext'
 
 /** Shows the stored photo at `filePath`, or `fallback` if its file is missing or unreadable. */
-export function PhotoImage({ filePath, label, fallback, contentFit = 'cover', ...imageProps }) {
+export function PhotoImage({ filePath, label, fallback, onMissing, contentFit = 'cover', ...imageProps }) {
   const { fileSystem } = useServices()
   // A recycled list cell keeps its state, so the failure is recorded per path.
   const [failedFilePath, setFailedFilePath] = useState(null)
@@ -18,7 +18,10 @@ export function PhotoImage({ filePath, label, fallback, contentFit = 'cover', ..
       contentFit={contentFit}
       accessible={Boolean(label)}
       accessibilityLabel={label ?? ''}
-      onError={() => setFailedFilePath(filePath)}
+      onError={() => {
+        setFailedFilePath(filePath)
+        onMissing?.()
+      }}
       {...imageProps}
     />
   )

@@ -2,7 +2,6 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet } from 'react-native'
 import { useServices } from '../../context/ServicesContext'
-import { useAnnouncement } from '../../hooks/useAnnouncement'
 import { useAsyncAction } from '../../hooks/useAsyncAction'
 import { SPACING } from '../../style/tokens'
 import { Banner } from '../core/Banner'
@@ -13,7 +12,6 @@ import { Text } from '../core/Text'
 
 function PermissionExplanation({ onOpenSettings, onPickFromLibrary }) {
   const { t } = useTranslation()
-  useAnnouncement(t('photo.permission.title'))
 
   return (
     <ScrollView contentContainerStyle={styles.explanation}>

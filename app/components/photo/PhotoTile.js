@@ -2,36 +2,32 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { CORNER_RADIUS, MAX_CONTROL_FONT_SCALE, PHOTO_COLORS, SPACING } from '../../style/tokens'
 import { Text } from '../core/Text'
-import { Touchable } from '../core/Touchable'
-import { MissingPhoto } from './MissingPhoto'
-import { PhotoImage } from './PhotoImage'
+import { PhotoButton } from './PhotoButton'
 
 export const PHOTO_TILE_SIZE = 96
 
 /** A square, pressable thumbnail of `photos[index]`. */
 export function PhotoTile({ photos, index, isCover = false, onPress }) {
   const { t } = useTranslation()
-  const position = t('photo.position', { number: index + 1, count: photos.length })
+  const badgeText = isCover && t('photo.cover')
 
   return (
-    <Touchable
-      aria-label={isCover ? `${position}, ${t('photo.cover')}` : position}
+    <PhotoButton
+      photos={photos}
+      index={index}
+      badgeText={badgeText}
       onPress={onPress}
       style={styles.tile}
+      imageStyle={styles.tile}
     >
-      <PhotoImage
-        filePath={photos[index].filePath}
-        fallback={<MissingPhoto style={styles.tile} />}
-        style={styles.tile}
-      />
       {isCover && (
         <View style={styles.badge}>
           <Text variant='captionBold' maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} style={styles.badgeText}>
-            {t('photo.cover')}
+            {badgeText}
           </Text>
         </View>
       )}
-    </Touchable>
+    </PhotoButton>
   )
 }
 

@@ -8,7 +8,7 @@ import { PhotoImage } from './PhotoImage'
 const getPhotoId = photo => photo.id
 
 /** Fills its parent with `photos`, to swipe between and to pinch or double-tap. `ref` has `setIndex`. */
-export function ZoomableGallery({ ref, photos, initialIndex, onIndexChange }) {
+export function ZoomableGallery({ ref, photos, initialIndex, currentIndex, onIndexChange }) {
   const { t } = useTranslation()
   const [containerSize, setContainerSize] = useState(null)
 
@@ -18,7 +18,8 @@ export function ZoomableGallery({ ref, photos, initialIndex, onIndexChange }) {
       return (
         <PhotoImage
           filePath={photo.filePath}
-          label={t('photo.position', { number: index + 1, count: photos.length })}
+          // The neighboring photos are mounted off screen, where a screen reader must not stop.
+          label={index === currentIndex ? t('photo.position', { number: index + 1, count: photos.length }) : undefined}
           // Downscaled to the view, the small print of a back label would blur when zoomed.
           allowDownscaling={false}
           fallback={<MissingPhoto style={size} />}
@@ -26,7 +27,7 @@ export function ZoomableGallery({ ref, photos, initialIndex, onIndexChange }) {
         />
       )
     },
-    [containerSize, photos.length, t],
+    [containerSize, currentIndex, photos.length, t],
   )
 
   return (

@@ -1,13 +1,14 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
-import { CORNER_RADIUS, MAX_CONTROL_FONT_SCALE, SPACING } from '../../style/tokens'
+import { CORNER_RADIUS, SPACING } from '../../style/tokens'
+import { useIsLargeText } from '../../style/useIsLargeText'
 import { Text } from '../core/Text'
 import { Touchable } from '../core/Touchable'
 
 /** A grid of radios. Each of `options` is `{ value, label, accessibleLabel?, art }`; `art` is drawn above the label. */
 export function ChoiceTiles({ title, options, selectedValue, onSelect }) {
   const { colors } = useTheme()
-  const columnCount = useWindowDimensions().fontScale > MAX_CONTROL_FONT_SCALE ? 2 : 3
+  const columnCount = useIsLargeText() ? 2 : 3
 
   return (
     <View role='radiogroup' aria-label={title} style={styles.grid}>
@@ -25,10 +26,10 @@ export function ChoiceTiles({ title, options, selectedValue, onSelect }) {
               onPress={() => onSelect(value)}
               style={[styles.tile, tileColors]}
             >
-              {art}
               <Text variant={isSelected ? 'labelBold' : 'label'} style={styles.label}>
                 {label}
               </Text>
+              {art}
             </Touchable>
           </View>
         )
@@ -42,6 +43,8 @@ const styles = StyleSheet.create({
   cell: { padding: SPACING.xs },
   tile: {
     flexGrow: 1,
+    // The label precedes the art in the tree, as it does in a name such as "Cool 15°C".
+    flexDirection: 'column-reverse',
     alignItems: 'center',
     justifyContent: 'center',
     paddingVertical: SPACING.sm,

@@ -4,12 +4,15 @@ import { StyleSheet, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
 import { REVIEW_STEPS } from '../../domain/criteria'
 import { hasStepInput } from '../../domain/reviewForm'
+import { useAnnouncement } from '../../hooks/useAnnouncement'
 import { CORNER_RADIUS, SPACING } from '../../style/tokens'
 import { Icon } from '../core/Icon'
+import { TabList } from '../core/TabList'
 import { Text } from '../core/Text'
 import { Touchable } from '../core/Touchable'
 
 const MARKER_SIZE = 26
+const TAB_PADDING = 2
 // Five labels share the width of a small phone.
 const MAX_LABEL_FONT_SCALE = 1.2
 
@@ -35,42 +38,55 @@ function StepMarker({ stepNumber, isCurrent, hasInput }) {
 export function ReviewStepTabs({ stepIndex, onSelect }) {
   const { t } = useTranslation()
   const inputFlags = useWatch({ compute: values => REVIEW_STEPS.map(step => hasStepInput(values, step)) })
+  useAnnouncement(t(`review.steps.${REVIEW_STEPS[stepIndex]}`))
 
   return (
-    <View role='tablist' style={styles.tabs}>
+    <TabList style={styles.tabs}>
       {REVIEW_STEPS.map((step, index) => {
         const isCurrent = index === stepIndex
         const label = t(`review.steps.${step}`)
         return (
-          <Touchable
-            key={step}
-            role='tab'
-            aria-label={label}
-            aria-selected={isCurrent}
-            accessibilityHint={inputFlags[index] ? t('review.stepHasInput') : undefined}
-            onPress={() => onSelect(index)}
-            style={styles.tab}
-          >
-            <StepMarker stepNumber={index + 1} isCurrent={isCurrent} hasInput={inputFlags[index]} />
-            <Text
-              variant={isCurrent ? 'captionBold' : 'caption'}
-              color={isCurrent ? 'primary' : 'textMuted'}
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+          <View key={step} style={styles.step}>
+            <Touchable
+              role='tab'
+              aria-label={label}
+              aria-selected={isCurrent}
+              accessibilityHint={inputFlags[index] ? t('review.stepHasInput') : undefined}
+              onPress={() => onSelect(index)}
+              style={styles.tab}
             >
-              {label}
-            </Text>
-          </Touchable>
+              <Text
+                variant={isCurrent ? 'captionBold' : 'caption'}
+                color={isCurrent ? 'primary' : 'textMuted'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+              >
+                {label}
+              </Text>
+            </Touchable>
+            {/* Outside the tab, because the number is not part of the tab's name. */}
+            <StepMarker stepNumber={index + 1} isCurrent={isCurrent} hasInput={inputFlags[index]} />
+          </View>
         )
       })}
-    </View>
+    </TabList>
   )
 }
 
 const styles = StyleSheet.create({
   tabs: { flexDirection: 'row', paddingHorizontal: SPACING.sm, paddingBottom: SPACING.sm },
-  tab: { flex: 1, alignItems: 'center', gap: SPACING.xs, paddingVertical: 2, borderRadius: CORNER_RADIUS },
+  step: { flex: 1 },
+  tab: {
+    alignItems: 'center',
+    paddingTop: TAB_PADDING + MARKER_SIZE + SPACING.xs,
+    paddingBottom: TAB_PADDING,
+    borderRadius: CORNER_RADIUS,
+  },
   marker: {
+    position: 'absolute',
+    top: TAB_PADDING,
+    alignSelf: 'center',
+    pointerEvents: 'none',
     width: MARKER_SIZE,
     height: MARKER_SIZE,
     borderRadius: MARKER_SIZE / 2,

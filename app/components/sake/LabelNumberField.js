@@ -25,6 +25,7 @@ export function LabelNumberField({ name }) {
   const header = getFieldHeader(t, name)
   const { min, max, step } = LABEL_NUMBER_RANGES[name]
   const errorCode = fieldState.error && getNumberErrorCode(name, fieldState.error)
+  const errorMessage = errorCode && t(`sake.edit.errors.${errorCode}`, { min, max, example: EXAMPLES[name] })
 
   function keepAsLabelNote() {
     const note = t('sake.edit.labelNote', { label: header.title, text: value.trim() })
@@ -42,6 +43,7 @@ export function LabelNumberField({ name }) {
         label={header.title}
         value={value}
         hasError={fieldState.invalid}
+        accessibilityHint={errorMessage}
         inputMode={step === 1 ? 'numeric' : 'decimal'}
         onChangeText={onChange}
         onBlur={onBlur}
@@ -59,7 +61,7 @@ export function LabelNumberField({ name }) {
       />
       {errorCode && (
         <>
-          <FieldError message={t(`sake.edit.errors.${errorCode}`, { min, max, example: EXAMPLES[name] })} />
+          <FieldError message={errorMessage} />
           <Chip
             icon='note-plus-outline'
             label={t('sake.edit.keepAsLabelNote')}

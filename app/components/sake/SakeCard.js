@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
 import { formatAroma, formatDate, formatOrigin, formatType, joinDetails } from '../../domain/labels'
-import { CORNER_RADIUS, MIN_TOUCH_SIZE, SPACING } from '../../style/tokens'
+import { MIN_TOUCH_SIZE, SPACING } from '../../style/tokens'
 import { DraftBadge } from '../core/DraftBadge'
 import { Icon } from '../core/Icon'
 import { IconButton } from '../core/IconButton'
 import { Text } from '../core/Text'
-import { Touchable } from '../core/Touchable'
-import { SakeThumbnail } from './SakeThumbnail'
+import { SakeButton } from './SakeButton'
+
+const THUMBNAIL_WIDTH = 60
 
 function formatReviewMatch(t, { aromaCodes, texts }) {
   return joinDetails([...aromaCodes.map(code => formatAroma(t, code)), ...texts])
@@ -27,23 +28,19 @@ export const SakeCard = memo(function SakeCard({ sake, onOpen, onAddReview }) {
     sake.lastReviewedOn && formatDate(t, sake.lastReviewedOn),
   ])
   const hasDraft = sake.draftCount > 0
-  const labelParts = [
-    sake.brandName,
-    type,
-    origin,
-    history,
-    hasDraft && t('common.draft'),
-    match && t('sake.list.matchedIn', { match }),
-  ]
+  const labelParts = [sake.brandName, type, origin, history, hasDraft && t('common.draft'), match]
 
   return (
     <View style={styles.container}>
-      <Touchable
+      <SakeButton
+        sake={sake}
+        thumbnailWidth={THUMBNAIL_WIDTH}
+        padding={SPACING.md}
         aria-label={labelParts.filter(Boolean).join(', ')}
+        accessibilityHint={match ? t('sake.list.matchedIn', { match }) : undefined}
         onPress={() => onOpen(sake.id)}
         style={[styles.card, { backgroundColor: colors.surface }]}
       >
-        <SakeThumbnail sake={sake} />
         <View style={styles.details}>
           <Text variant='heading' numberOfLines={2}>
             {sake.brandName}
@@ -71,7 +68,7 @@ export const SakeCard = memo(function SakeCard({ sake, onOpen, onAddReview }) {
             </View>
           )}
         </View>
-      </Touchable>
+      </SakeButton>
       <IconButton
         icon='pencil-plus-outline'
         size={22}
@@ -86,14 +83,7 @@ export const SakeCard = memo(function SakeCard({ sake, onOpen, onAddReview }) {
 
 const styles = StyleSheet.create({
   container: { justifyContent: 'center', marginBottom: SPACING.md },
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    padding: SPACING.md,
-    paddingRight: MIN_TOUCH_SIZE,
-    borderRadius: CORNER_RADIUS,
-  },
+  card: { paddingRight: MIN_TOUCH_SIZE },
   details: { flex: 1 },
   history: { minHeight: 20, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   match: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginTop: SPACING.xs },

@@ -4,11 +4,15 @@ import { StyleSheet, View } from 'react-native'
 import { Divider } from 'react-native-paper'
 import { formatLabelNumber } from '../../domain/labelNumber'
 import { LABEL_NUMBER_FIELDS } from '../../domain/sakeForm'
-import { SPACING } from '../../style/tokens'
+import { SPACING, TEXT_VARIANTS } from '../../style/tokens'
 import { Card } from '../core/Card'
 import { TagList } from '../core/TagList'
 import { Text } from '../core/Text'
 import { FactLink } from './FactLink'
+
+const NUMBER_PADDING = 2
+// A number's touch target extends downward, under its caption.
+const CAPTION_OVERLAP = TEXT_VARIANTS.caption.lineHeight + NUMBER_PADDING
 
 function NumberFacts({ sake, fields }) {
   const { t } = useTranslation()
@@ -18,17 +22,21 @@ function NumberFacts({ sake, fields }) {
       {fields.map(field => {
         const value = formatLabelNumber(field, sake[field])
         return (
-          <FactLink
-            key={field}
-            label={`${t(`sake.field.${field}.label`)}, ${value}`}
-            glossaryEntryId={`field.${field}`}
-            style={styles.number}
-          >
-            <Text variant='heading'>{value}</Text>
-            <Text variant='caption' color='textMuted'>
-              {t(`sake.field.${field}.shortLabel`)}
-            </Text>
-          </FactLink>
+          <View key={field} style={styles.number}>
+            <FactLink
+              label={`${t(`sake.field.${field}.label`)}, ${value}`}
+              glossaryEntryId={`field.${field}`}
+              style={styles.value}
+            >
+              <Text variant='heading'>{value}</Text>
+            </FactLink>
+            {/* Outside the button, whose name has the field's full label in place of the short one. */}
+            <View aria-hidden style={styles.caption}>
+              <Text variant='caption' color='textMuted'>
+                {t(`sake.field.${field}.shortLabel`)}
+              </Text>
+            </View>
+          </View>
         )
       })}
     </View>
@@ -39,7 +47,7 @@ function WordFacts({ facts }) {
   return (
     <View style={styles.words}>
       {facts.map(({ text, glossaryEntryId }) => (
-        <FactLink key={glossaryEntryId} label={text} glossaryEntryId={glossaryEntryId}>
+        <FactLink key={glossaryEntryId} label={text} glossaryEntryId={glossaryEntryId} style={styles.word}>
           <TagList labels={[text]} />
         </FactLink>
       ))}
@@ -89,6 +97,9 @@ const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: 0 },
   numbers: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, paddingVertical: SPACING.md },
   number: { flexGrow: 1 },
+  value: { paddingTop: NUMBER_PADDING, paddingBottom: CAPTION_OVERLAP, marginBottom: -CAPTION_OVERLAP },
+  caption: { paddingBottom: NUMBER_PADDING, pointerEvents: 'none' },
   words: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  word: { paddingVertical: SPACING.xs },
   notes: { paddingVertical: SPACING.md },
 })

@@ -39,6 +39,7 @@ export function SakeFilterChip({ field, codeCounts, selectedCodes, onChange }) {
       <Chip
         label={getChipLabel()}
         isSelected={selectedCodes.length > 0}
+        accessibilityHint={selectedCodes.length > 0 ? title : undefined}
         trailingIcon='menu-down'
         onPress={() => setIsSheetVisible(true)}
       />

@@ -4,7 +4,7 @@ import { PhotoImage } from '../photo/PhotoImage'
 import { LABEL_ASPECT_RATIO, LabelTile } from './LabelTile'
 
 /** The cover photo of `sake`, which has `id`, `brandName` and `coverFilePath`, or its label tile. */
-export function SakeThumbnail({ sake, width = 60 }) {
+export function SakeThumbnail({ sake, width }) {
   const labelTile = <LabelTile sake={sake} width={width} />
   if (!sake.coverFilePath) return labelTile
 
