@@ -14,6 +14,7 @@ const LAYERS = [
   'services',
   'backup',
   'database',
+  'storage',
   'domain',
   'i18n',
   'style',
@@ -77,7 +78,7 @@ module.exports = defineConfig([
   { files: ['app/style/**'], rules: { 'no-restricted-syntax': ['error', sqlRule, networkImportRule] } },
   { files: ['app/database/**'], rules: { 'no-restricted-syntax': ['error', colorLiteralRule, networkImportRule] } },
   {
-    files: ['app/{backup,database,domain}/**'],
+    files: ['app/{backup,database,storage,domain}/**'],
     rules: {
       'no-restricted-imports': [
         'error',

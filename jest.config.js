@@ -12,7 +12,7 @@ const TRANSFORMED_PACKAGES = [
 ]
 
 // Logic that imports no native module behaves alike on both platforms, so it runs once.
-const LOGIC_DIRECTORIES = ['backup', 'database', 'domain', 'faults', 'i18n', 'release'].map(
+const LOGIC_DIRECTORIES = ['backup', 'database', 'domain', 'faults', 'i18n', 'release', 'storage'].map(
   name => `<rootDir>/test/${name}/`,
 )
 

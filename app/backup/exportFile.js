@@ -1,6 +1,6 @@
 import { getTodayDateString } from '../domain/dates'
-import { classifyFileError } from '../domain/errors'
-import { closeAfter, logCleanupFailure } from './fileAccess'
+import { classifyFileError, logCleanupFailure } from '../domain/errors'
+import { closeAfter } from './fileAccess'
 import { assertStorageAvailable } from './limits'
 
 export const EXPORT_DIRECTORY = 'exports'

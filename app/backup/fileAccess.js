@@ -6,8 +6,3 @@ export async function closeAfter(file, task) {
     await file.close()
   }
 }
-
-/** For cleanup after a failure, whose own error must reach the caller. */
-export function logCleanupFailure(error) {
-  console.warn('Backup file cleanup failed', error)
-}

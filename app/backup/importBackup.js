@@ -1,7 +1,8 @@
-import { classifyFileError } from '../domain/errors'
+import { classifyFileError, logCleanupFailure } from '../domain/errors'
 import { PHOTO_DIRECTORY } from '../domain/photoPaths'
+import { listPhotoFilePaths } from '../storage/listPhotoFilePaths'
 import { BackupError } from './errors'
-import { closeAfter, logCleanupFailure } from './fileAccess'
+import { closeAfter } from './fileAccess'
 import { assertStorageAvailable } from './limits'
 import { planImport } from './planImport'
 import { createProgressTracker } from './progress'
@@ -13,8 +14,7 @@ const PARTIAL_PHOTO_PATH = `${PHOTO_DIRECTORY}/import.partial`
 
 async function createImportPlan(repository, fileSystem, backup) {
   await repository.ensureOrphanedPhotosDeleted()
-  const fileNames = await fileSystem.listFileNames(fileSystem.getDocumentUri(PHOTO_DIRECTORY))
-  const filePaths = new Set(fileNames.map(fileName => `${PHOTO_DIRECTORY}/${fileName}`))
+  const filePaths = new Set(await listPhotoFilePaths(fileSystem))
   return planImport(backup, { ...(await repository.listRecordKeys()), filePaths })
 }
 

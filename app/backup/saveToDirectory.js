@@ -1,4 +1,5 @@
-import { closeAfter, logCleanupFailure } from './fileAccess'
+import { logCleanupFailure } from '../domain/errors'
+import { closeAfter } from './fileAccess'
 import { createProgressTracker } from './progress'
 
 const CHUNK_BYTE_COUNT = 1024 ** 2

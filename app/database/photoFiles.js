@@ -1,4 +1,4 @@
-import { PHOTO_DIRECTORY } from '../domain/photoPaths'
+import { listPhotoFilePaths } from '../storage/listPhotoFilePaths'
 
 /** Selects the `filePath` of each photo in each form snapshot. A caller may append a WHERE clause. */
 export const SNAPSHOT_PHOTOS_SQL = `
@@ -21,7 +21,5 @@ export async function deleteUnreferencedFiles(connection, fileSystem, filePaths)
 }
 
 export async function deleteOrphanedPhotos(connection, fileSystem) {
-  const fileNames = await fileSystem.listFileNames(fileSystem.getDocumentUri(PHOTO_DIRECTORY))
-  const filePaths = fileNames.map(fileName => `${PHOTO_DIRECTORY}/${fileName}`)
-  await deleteUnreferencedFiles(connection, fileSystem, filePaths)
+  await deleteUnreferencedFiles(connection, fileSystem, await listPhotoFilePaths(fileSystem))
 }

@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex'
+import { logCleanupFailure } from '../domain/errors'
 import * as backupCommands from './commands/backupCommands'
 import * as formSnapshotCommands from './commands/formSnapshotCommands'
 import * as reviewCommands from './commands/reviewCommands'
@@ -27,11 +28,6 @@ const QUERIES = {
   ...suggestionQueries,
 }
 const COMMANDS = { ...backupCommands, ...formSnapshotCommands, ...reviewCommands, ...sakeCommands }
-
-// A file that could not be deleted is an orphan, which the next launch deletes, so the caller's write stands.
-function logCleanupFailure(error) {
-  console.warn('Photo file cleanup failed', error)
-}
 
 function createRepository(connection, fileSystem) {
   // Statements on one connection would join another caller's open transaction, so methods run one at a time.

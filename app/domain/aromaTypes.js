@@ -12,9 +12,6 @@ export const AROMA_CODES_BY_FAMILY = {
 
 export const AROMA_CODES = Object.values(AROMA_CODES_BY_FAMILY).flat()
 
-/** Aromas that formal tasting counts as faults. The app words them neutrally. */
-export const OFF_NOTE_AROMA_CODES = ['solvent', 'pickles', 'sulfur', 'musty']
-
 export const MAX_AROMA_COUNT = 8
 
 const AROMA_INDEX_BY_CODE = new Map(AROMA_CODES.map((code, index) => [code, index]))

@@ -39,6 +39,10 @@ export function createAutosaver({ getValues, writeValues, onSettled }) {
 
   const schedule = debounce(() => flush(), AUTOSAVE_DEBOUNCE_MS, { maxWait: AUTOSAVE_MAX_WAIT_MS })
 
+  function start() {
+    isStopped = false
+  }
+
   function stop() {
     isStopped = true
     schedule.cancel()
@@ -50,11 +54,11 @@ export function createAutosaver({ getValues, writeValues, onSettled }) {
     try {
       await writeRecord()
     } catch (error) {
-      isStopped = false
+      start()
       schedule()
       throw error
     }
   }
 
-  return { schedule, flush, stop, runFinalWrite }
+  return { schedule, flush, start, stop, isStopped: () => isStopped, runFinalWrite }
 }

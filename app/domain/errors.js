@@ -20,3 +20,8 @@ export function classifyFileError(error, fileSystem) {
   if (availableByteCount >= LOW_STORAGE_BYTE_COUNT) return error
   return new StorageFullError(`File operation failed with availableByteCount ${availableByteCount}`, { cause: error })
 }
+
+/** A file that could not be deleted is only an orphan, so the result of the operation that left it stands. */
+export function logCleanupFailure(error) {
+  console.warn('File cleanup failed', error)
+}

@@ -16,16 +16,16 @@ export function createSnapshotWriter(repository, formType, storedValues) {
       : repository.deleteFormSnapshot(values.id)
 }
 
-/** For a new review or a draft. `toDraft` reduces the form's values to valid ones. */
+/** For a new review, or a reopened draft (`isStored`), which is never deleted. `toDraft` keeps only valid values. */
 export function createDraftWriter(repository, { blankValues, isStored, toDraft }) {
   // Each write depends on whether the previous one left a row.
   const mutex = new Mutex()
   let hasRow = isStored
 
   async function writeDraft(values, { isForced }) {
-    const shouldHaveRow = isForced || hasFormChanges(values, blankValues)
+    const shouldHaveRow = isStored || isForced || hasFormChanges(values, blankValues)
     if (shouldHaveRow) await (hasRow ? repository.updateDraft : repository.createDraft)(toDraft(values))
-    else if (hasRow) await repository.deleteDraft(values.id)
+    else if (hasRow) await repository.deleteDrafts([values.id])
     hasRow = shouldHaveRow
   }
 

@@ -1,6 +1,6 @@
 const NUMBER_PATTERN = /^([+-]?) ?(\d+[.,]?\d*|[.,]\d+) ?(?:%|度|°)?$/
 const NUMBER_SEPARATOR = /[^\d.,a-z]+|to/
-const COMMA_SEPARATED_PERCENTAGES = /^\d+,\d\d/
+const COMMA_AND_TWO_DIGITS = /\d,(\d\d)/
 
 function normalizeNumberText(text) {
   return text
@@ -13,20 +13,22 @@ function normalizeNumberText(text) {
     .replace(/^(?:±|\+-|\+\/-) ?(?=0+[.,]?0*$)/, '')
 }
 
-function hasMultipleNumbers(normalizedText, isInteger) {
-  // In a whole-number field a comma cannot be a decimal separator: "50,60" lists two polishing ratios.
-  if (isInteger && COMMA_SEPARATED_PERCENTAGES.test(normalizedText)) return true
+function hasMultipleNumbers(normalizedText, { min, max }) {
+  // "50,60" lists two polishing ratios, while 45 cannot be an acidity, so "1,45" has a decimal comma.
+  const secondNumber = Number(COMMA_AND_TWO_DIGITS.exec(normalizedText)?.[1])
+  if (secondNumber > 0 && secondNumber >= min && secondNumber <= max) return true
   return normalizedText.split(NUMBER_SEPARATOR).filter(part => /\d/.test(part)).length > 1
 }
 
 /**
- * Parses a number as labels print it and as Japanese keyboards type it. Returns `{ value }`, which is null for an empty
- * field or a lone sign, or `{ errorCode }`: 'multiple' for a range or list, 'format' for anything else. Never guesses.
+ * Parses a number as labels print it and as Japanese keyboards type it, for a field whose limits are `range`. Returns
+ * `{ value }`, which is null for an empty field or a lone sign, or `{ errorCode }`: 'multiple' for several numbers,
+ * 'format' for anything else. Never guesses.
  */
-export function parseLabelNumber(text, { isInteger = false } = {}) {
+export function parseLabelNumber(text, range) {
   const normalizedText = normalizeNumberText(text)
   if (['', '+', '-'].includes(normalizedText)) return { value: null }
-  if (hasMultipleNumbers(normalizedText, isInteger)) return { errorCode: 'multiple' }
+  if (hasMultipleNumbers(normalizedText, range)) return { errorCode: 'multiple' }
 
   const match = NUMBER_PATTERN.exec(normalizedText)
   if (!match) return { errorCode: 'format' }
@@ -39,7 +41,7 @@ export function parseLabelNumber(text, { isInteger = false } = {}) {
 export function getTextSign(text) {
   const normalizedText = normalizeNumberText(text)
   if (normalizedText.startsWith('-')) return '-'
-  return normalizedText.startsWith('+') || parseLabelNumber(text).value > 0 ? '+' : null
+  return /^\+|[1-9]/.test(normalizedText) ? '+' : null
 }
 
 export function replaceTextSign(text, sign) {

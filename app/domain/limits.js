@@ -17,10 +17,6 @@ export const LABEL_NUMBER_RANGES = {
 }
 
 /** Counts code points, so that a kanji outside the Basic Multilingual Plane, such as 𠮷, is one character. */
-export function countCharacters(text) {
-  return [...text].length
-}
-
 export function isWithinLength(text, maxLength) {
-  return text.length <= maxLength || countCharacters(text) <= maxLength
+  return text.length <= maxLength || [...text].length <= maxLength
 }

@@ -13,7 +13,7 @@ function createNumberTextSchema(field) {
   return z
     .string()
     .transform((text, context) => {
-      const { value, errorCode } = parseLabelNumber(text, { isInteger: LABEL_NUMBER_RANGES[field].step === 1 })
+      const { value, errorCode } = parseLabelNumber(text, LABEL_NUMBER_RANGES[field])
       if (errorCode) context.issues.push({ code: 'custom', message: errorCode, input: text })
       return value
     })

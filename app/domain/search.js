@@ -2,10 +2,10 @@ import englishVocabulary from '../i18n/en/vocabulary.json'
 import japaneseVocabulary from '../i18n/ja/vocabulary.json'
 import { getRomajiSpellings, normalizeSearchText } from './textNormalization'
 
-export const MAX_SEARCH_TERM_COUNT = 12
+const MAX_SEARCH_TERM_COUNT = 12
 
-// Romaji names are often hyphenated where the kana reading has no break: Kaga-no-tsuki, かがのつき.
-const WORD_SEPARATOR = /[ \-・、]/
+// Punctuation ends a word. Romaji names are often hyphenated where the kana reading has no break: Kaga-no-tsuki, かがのつき.
+const WORD_SEPARATOR = /[ \-・、。,;]|[.!?]+(?= |$)/
 
 // Dropped from longer queries, so that "that melon one at the station bar" searches for its three nouns.
 const STOP_WORDS = new Set(['a', 'an', 'and', 'at', 'from', 'in', 'of', 'one', 'that', 'the', 'with'])

@@ -2,7 +2,7 @@ import { RICE_VARIETIES } from './riceVarieties'
 import { buildFieldSearchText, matchesTerm, parseSearchQuery } from './search'
 import { normalizeSearchText } from './textNormalization'
 
-export const MAX_SUGGESTION_COUNT = 6
+const MAX_SUGGESTION_COUNT = 6
 
 /** Returns the rice varieties as candidates, spelled for `language` and found by any of their spellings. */
 export function getRiceCandidates(language) {

@@ -1,6 +1,7 @@
+import { hasJapaneseCharacter } from './textNormalization'
+
 // Spacing and punctuation follow the script of the text, since a comment may be in either language or both.
 
-const JAPANESE_CHARACTER = /[\u3000-\u30ff\u3400-\u9fff\uff00-\uffef]/
 const LATIN_WORD_CHARACTER = /[0-9A-Za-zÀ-ɏ'’-]/
 const LATIN_WORD_REMAINDER = new RegExp(`^${LATIN_WORD_CHARACTER.source}*`)
 const SENTENCE_END = /(^|\n|[.!?…。！？]["”’)」』）]*)[ \u3000]*$/
@@ -10,10 +11,6 @@ const TRAILING_SPACES = /[ \u3000]+$/
 const NO_SPACE_AFTER = /(^|[\s(“「『（、。])$/
 const NO_SPACE_BEFORE = /^($|[\s.,;:!?…)”」』）、。！？])/
 
-function containsJapanese(text) {
-  return JAPANESE_CHARACTER.test(text)
-}
-
 function capitalizeFirstLetter(text) {
   return text.charAt(0).toUpperCase() + text.slice(1)
 }
@@ -22,7 +19,7 @@ function capitalizeFirstLetter(text) {
 function spliceText(text, index, punctuation, phrase) {
   const before = punctuation ? text.slice(0, index).replace(TRAILING_SPACES, '') : text.slice(0, index)
   const after = text.slice(before.length)
-  const usesSpaces = !containsJapanese(phrase)
+  const usesSpaces = !hasJapaneseCharacter(phrase)
   const leadingSpace = usesSpaces && !NO_SPACE_AFTER.test(before + punctuation) ? ' ' : ''
   const trailingSpace = usesSpaces && !phrase.endsWith(' ') && !NO_SPACE_BEFORE.test(after) ? ' ' : ''
   const textToCursor = before + punctuation + leadingSpace + phrase + trailingSpace
@@ -56,7 +53,7 @@ export function insertWord(text, cursorIndex, word, listWords) {
   // "It reminds me of" and "like spring water" make "It reminds me of spring water".
   if (/\b(of|like)$/i.test(before)) return spliceText(text, index, '', word.replace(/^like /, ''))
 
-  const comma = containsJapanese(word) ? '、' : ','
+  const comma = hasJapaneseCharacter(word) ? '、' : ','
   return spliceText(text, index, listWords.some(listWord => endsWithWord(before, listWord)) ? comma : '', word)
 }
 
@@ -73,10 +70,10 @@ export function insertSentence(text, cursorIndex, sentence) {
     const clause = sentence.replace(/^(?!I\b)[A-Z]/, letter => letter.toLowerCase())
     return spliceText(text, index, '', clause)
   }
-  return spliceText(text, index, containsJapanese(before.split('\n').at(-1)) ? '。' : '.', sentence)
+  return spliceText(text, index, hasJapaneseCharacter(before.split('\n').at(-1)) ? '。' : '.', sentence)
 }
 
 /** Like insertSentence, for the opening words of a sentence. The cursor is left ready for the next word. */
 export function insertStarter(text, cursorIndex, starter) {
-  return insertSentence(text, cursorIndex, containsJapanese(starter) ? starter : `${starter} `)
+  return insertSentence(text, cursorIndex, hasJapaneseCharacter(starter) ? starter : `${starter} `)
 }

@@ -41,3 +41,8 @@ export function getRomajiSpellings(normalizedText) {
   const shortSpelling = longSpelling.replace(/o[ou]/g, 'o').replace(/uu/g, 'u')
   return [...new Set([longSpelling, shortSpelling])].filter(Boolean)
 }
+
+/** Kana, kanji, and Japanese or full-width punctuation. */
+export function hasJapaneseCharacter(text) {
+  return /[\u3000-\u30ff\u3400-\u9fff\uff00-\uffef]/.test(text)
+}

@@ -87,3 +87,10 @@ export const TEMPERATURES = [...Object.keys(CELSIUS_BY_TEMPERATURE), 'unknown']
 export const CLARITIES = ['clear', 'slightly_hazy', 'cloudy']
 
 export const HUES = ['colorless', 'pale_yellow', 'yellow', 'amber', 'other']
+
+/** Returns 'chilled' below room temperature, 'warmed' above it, and null for 'room' and 'unknown'. */
+export function getTemperatureGroup(temperature) {
+  const celsius = CELSIUS_BY_TEMPERATURE[temperature]
+  if (celsius < CELSIUS_BY_TEMPERATURE.room) return 'chilled'
+  return celsius > CELSIUS_BY_TEMPERATURE.room ? 'warmed' : null
+}

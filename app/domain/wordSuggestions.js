@@ -1,5 +1,5 @@
 import { AROMA_CODES_BY_FAMILY } from './aromaTypes'
-import { CELSIUS_BY_TEMPERATURE } from './vocabulary'
+import { getTemperatureGroup } from './vocabulary'
 
 const PAGE_SIZE_BY_KIND = { word: 4, comparison: 1, starter: 2 }
 
@@ -30,8 +30,8 @@ export const PREDICATE_BY_WORD_GROUP = {
   liked: ({ overall }) => isHigh(overall),
   hazy: ({ clarity }) => clarity === 'slightly_hazy' || clarity === 'cloudy',
   golden: ({ hue }) => hue === 'yellow' || hue === 'amber',
-  chilled: ({ temperature }) => CELSIUS_BY_TEMPERATURE[temperature] < CELSIUS_BY_TEMPERATURE.room,
-  warmed: ({ temperature }) => CELSIUS_BY_TEMPERATURE[temperature] > CELSIUS_BY_TEMPERATURE.room,
+  chilled: ({ temperature }) => getTemperatureGroup(temperature) === 'chilled',
+  warmed: ({ temperature }) => getTemperatureGroup(temperature) === 'warmed',
 }
 
 function getGroupTexts(t, group, kind) {

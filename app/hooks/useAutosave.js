@@ -14,6 +14,7 @@ export function useAutosave(form, createWriter) {
   const { subscribe } = form
 
   useEffect(() => {
+    autosaver.start()
     const unsubscribeFromForm = subscribe({ formState: { values: true }, callback: autosaver.schedule })
     const appStateSubscription = AppState.addEventListener('change', state => {
       if (state !== 'active') autosaver.flush()
@@ -22,6 +23,8 @@ export function useAutosave(form, createWriter) {
       unsubscribeFromForm()
       appStateSubscription.remove()
       autosaver.flush()
+      // A photo that finishes later must not write this form's values over those of a reopened one.
+      autosaver.stop()
     }
   }, [autosaver, subscribe])
 

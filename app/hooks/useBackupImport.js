@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react'
-import { logCleanupFailure } from '../backup/fileAccess'
 import { importBackup, inspectBackup } from '../backup/importBackup'
 import { useRepository } from '../context/RepositoryContext'
 import { useServices } from '../context/ServicesContext'
+import { logCleanupFailure } from '../domain/errors'
 import { useCancellableAction } from './useCancellableAction'
 
 /** Returns the `inspection` that picks and validates a `backup`, and the `merge` that yields a `summary`. */

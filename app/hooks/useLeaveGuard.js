@@ -3,7 +3,7 @@ import { useRef, useState } from 'react'
 
 /**
  * While `shouldConfirm`, holds back any navigation away from the screen (close button, back swipe, Android back) as
- * `blockedAction`. `leave(action)` navigates without the question, and `stay()` drops the action.
+ * `blockedAction`. `dispatchUnguarded(action)` navigates without the question.
  */
 export function useLeaveGuard(shouldConfirm) {
   const navigation = useNavigation()
@@ -15,10 +15,10 @@ export function useLeaveGuard(shouldConfirm) {
     else setBlockedAction(data.action)
   })
 
-  function leave(action) {
+  function dispatchUnguarded(action) {
     isLeavingRef.current = true
     navigation.dispatch(action)
   }
 
-  return { blockedAction, leave, stay: () => setBlockedAction(null) }
+  return { blockedAction, dispatchUnguarded, clearBlockedAction: () => setBlockedAction(null) }
 }

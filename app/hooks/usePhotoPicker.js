@@ -1,22 +1,21 @@
-import { useRoute } from '@react-navigation/native'
 import { useEffect, useEffectEvent, useRef, useState } from 'react'
 import { AppState } from 'react-native'
 import { useRepository } from '../context/RepositoryContext'
 import { useServices } from '../context/ServicesContext'
-import { clearInterruptedRoute, storeInterruptedRoute } from '../database/interruptedRoute'
-import { storePickedImage } from '../database/storePickedImage'
 import { classifyFileError, isStorageFullError } from '../domain/errors'
 import { MAX_PHOTO_COUNT } from '../domain/limits'
+import { storePickedImage } from '../storage/storePickedImage'
+import { useInterruptionRecovery } from './useInterruptionRecovery'
 
 /**
- * Adds photos to the `photos` value of a form. `recordParams` are the route parameters that reopen the form's record.
+ * Adds photos to the `photos` value of a form. `recordParams` are those of useInterruptionRecovery.
  * `progress` is `{ index, count }` while photos are processed, and `errorCode` a key under `photo.errors`.
  */
 export function usePhotoPicker({ form, autosaver, recordParams }) {
   const services = useServices()
-  const { fileSystem, imagePicker, keyValueStore } = services
+  const { fileSystem, imagePicker } = services
   const repository = useRepository()
-  const route = useRoute()
+  const { interruption, beginInterruption, endInterruption } = useInterruptionRecovery({ autosaver, recordParams })
   const [progress, setProgress] = useState(null)
   const [errorCode, setErrorCode] = useState(null)
   const pendingTaskRef = useRef(null)
@@ -45,16 +44,6 @@ export function usePhotoPicker({ form, autosaver, recordParams }) {
     setProgress(null)
   }
 
-  /** Stores the form before the 'picker' or the 'settings' open. Rejects if that fails, since input could be lost. */
-  async function prepareForInterruption(interruption) {
-    if (!(await autosaver.flush({ isForced: true }))) throw new Error('Autosave failed before leaving the app')
-    await storeInterruptedRoute(keyValueStore, { name: route.name, params: { ...recordParams, interruption } })
-  }
-
-  async function endInterruption() {
-    await Promise.allSettled([clearInterruptedRoute(keyValueStore), autosaver.flush()])
-  }
-
   function reportFailure(error, otherErrorCode) {
     setErrorCode(isStorageFullError(classifyFileError(error, fileSystem)) ? 'storageFull' : otherErrorCode)
   }
@@ -63,7 +52,7 @@ export function usePhotoPicker({ form, autosaver, recordParams }) {
     setErrorCode(null)
     try {
       await repository.ensureOrphanedPhotosDeleted()
-      await prepareForInterruption('picker')
+      await beginInterruption('picker')
       await addImages(await pickImages())
     } catch (error) {
       reportFailure(error, failureCode)
@@ -80,7 +69,7 @@ export function usePhotoPicker({ form, autosaver, recordParams }) {
 
   async function openSystemSettings() {
     try {
-      await prepareForInterruption('settings')
+      await beginInterruption('settings')
       await services.openSystemSettings()
     } catch (error) {
       reportFailure(error, 'settings')
@@ -93,7 +82,6 @@ export function usePhotoPicker({ form, autosaver, recordParams }) {
     })
   }
 
-  const interruption = route.params?.interruption
   async function getPendingPhotos() {
     const uris = await imagePicker.getPendingPhotos()
     // The picker cannot always recover its result after the system has ended the app.

@@ -14,6 +14,8 @@ export function useRecordForm({ schema, initialValues, validationMode, createWri
   /** Validates once pending photos are attached. `onValid` receives the schema's output. */
   async function submitForm(onValid, onInvalid) {
     await photoPicker.waitUntilIdle()
+    // The user may have discarded the form while it waited.
+    if (autosaver.isStopped()) return
     await form.handleSubmit(onValid, onInvalid)()
   }
 

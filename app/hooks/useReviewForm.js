@@ -61,17 +61,18 @@ export function useReviewForm({ status, baselineValues, initialValues }) {
   async function saveReview(review) {
     if (!isReviewComplete(review)) return setNoticeCode(isSaved ? 'emptied' : 'incomplete')
     await autosaver.runFinalWrite(() => repository.saveReview(review))
-    leaveGuard.leave(StackActions.popTo('ReviewDetail', { reviewId: id }))
+    leaveGuard.dispatchUnguarded(StackActions.popTo('ReviewDetail', { reviewId: id }))
   }
 
   const showFirstError = errors => goToStep(getFieldStepIndex(Object.keys(errors)[0]))
   const submission = useAsyncAction(() => submitForm(saveReview, showFirstError))
 
   /** If the draft's last write fails, the form stays open and shows the failure. */
-  async function close() {
+  async function closeForm() {
     const isStored = isSaved || (await autosaver.flush())
-    if (isStored || autosaveError) navigation.goBack()
+    // After a double tap, the screen beneath already has the focus.
+    if ((isStored || autosaveError) && navigation.isFocused()) navigation.goBack()
   }
 
-  return { ...recordForm, isSaved, stepIndex, goToStep, noticeCode, setNoticeCode, leaveGuard, submission, close }
+  return { ...recordForm, isSaved, stepIndex, goToStep, noticeCode, setNoticeCode, leaveGuard, submission, closeForm }
 }

@@ -23,7 +23,7 @@ export function useSakeForm({ storedSake, baselineValues, initialValues }) {
   const leaveGuard = useLeaveGuard(hasChanges || photoPicker.progress !== null)
   const [duplicateSake, setDuplicateSake] = useState(null)
 
-  const showSake = sakeId => leaveGuard.leave(StackActions.popTo('SakeDetail', { sakeId }))
+  const showSake = sakeId => leaveGuard.dispatchUnguarded(StackActions.popTo('SakeDetail', { sakeId }))
 
   const submission = useAsyncAction(({ isDuplicateAllowed = false } = {}) => {
     setDuplicateSake(null)

@@ -22,6 +22,9 @@ import { TabNavigator } from './TabNavigator'
 
 const Stack = createNativeStackNavigator()
 
+// From iOS 26 the back swipe starts anywhere, which would compete with swiping and panning a photo.
+const PHOTO_VIEWER_OPTIONS = { animation: 'fade', fullScreenGestureEnabled: false }
+
 // No screen is presented as a native modal, which on iOS would cover Paper's dialogs and sheets.
 export function RootNavigator({ initialState }) {
   const { t } = useTranslation()
@@ -40,7 +43,7 @@ export function RootNavigator({ initialState }) {
         <Stack.Screen name='SakeEdit' component={SakeEditScreen} />
         <Stack.Screen name='ReviewDetail' component={ReviewDetailScreen} getId={({ params }) => params.reviewId} />
         <Stack.Screen name='ReviewEdit' component={ReviewEditScreen} />
-        <Stack.Screen name='PhotoViewer' component={PhotoViewerScreen} options={{ animation: 'fade' }} />
+        <Stack.Screen name='PhotoViewer' component={PhotoViewerScreen} options={PHOTO_VIEWER_OPTIONS} />
         <Stack.Screen name='Compare' component={CompareScreen} />
         <Stack.Screen name='TasteCard' component={TasteCardScreen} />
         <Stack.Screen name='TastingGuide' component={TastingGuideScreen} />

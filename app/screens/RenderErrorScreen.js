@@ -9,7 +9,7 @@ export function RenderErrorScreen({ resetErrorBoundary }) {
       icon='alert-circle-outline'
       title={t('common.errors.renderTitle')}
       message={t('common.errors.renderMessage')}
-      actionLabel={t('common.errors.renderAction')}
+      actionLabel={t('common.backToNotebook')}
       onAction={resetErrorBoundary}
     />
   )

@@ -23,7 +23,7 @@ const CARD_STEPS = ['aroma', 'taste', 'comment']
 export function ReviewDetailScreen({ navigation, route }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
-  const { deleteReviews } = useRepository()
+  const { deleteReview } = useRepository()
   const { reviewId } = route.params
   const query = useRepositoryQuery(useCallback(repository => repository.getReview(reviewId), [reviewId]))
   if (!query.data) return <RecordFallback query={query} recordType='review' />
@@ -44,7 +44,7 @@ export function ReviewDetailScreen({ navigation, route }) {
               label: t('review.detail.delete'),
               title: t('review.detail.deleteTitle'),
               message: t('review.deleteMessage'),
-              onConfirm: () => deleteReviews([reviewId]).then(navigation.goBack),
+              onConfirm: () => deleteReview(reviewId).then(navigation.goBack),
             }}
           />
         }

@@ -1,36 +1,22 @@
-import { Children, useEffect, useImperativeHandle, useRef } from 'react'
+import { Children } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 /** Stands in for react-native-pager-view with CSS scroll snapping. */
-export function BrowserPager({ ref, initialPage = 0, scrollEnabled = true, onPageSelected, style, children }) {
-  const containerRef = useRef(null)
-  const pageIndexRef = useRef(initialPage)
-
-  function scrollToPage(pageIndex) {
-    containerRef.current.scrollTo({ left: pageIndex * containerRef.current.clientWidth })
-  }
-
+export function BrowserPager({ onPageSelected, style, children }) {
   function reportPage({ currentTarget: { scrollLeft, clientWidth } }) {
-    const position = Math.round(scrollLeft / clientWidth)
-    if (clientWidth === 0 || position === pageIndexRef.current) return
-    pageIndexRef.current = position
-    onPageSelected?.({ nativeEvent: { position } })
+    onPageSelected({ nativeEvent: { position: Math.round(scrollLeft / clientWidth) } })
   }
-
-  useImperativeHandle(ref, () => ({ setPage: scrollToPage }))
-  useEffect(() => scrollToPage(pageIndexRef.current), [])
 
   return (
     <View style={style}>
       <div
-        ref={containerRef}
         tabIndex={0}
         onScroll={reportPage}
         style={{
           position: 'absolute',
           inset: 0,
           display: 'flex',
-          overflowX: scrollEnabled ? 'auto' : 'hidden',
+          overflowX: 'auto',
           scrollSnapType: 'x mandatory',
           scrollbarWidth: 'none',
         }}

@@ -4,7 +4,12 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { deleteAllData } from '../../app/backup/deleteAllData'
 import { AROMA_CODES } from '../../app/domain/aromaTypes'
-import { createExportedNotebook, insertNotebook, readNotebook, writePickedArchive } from '../support/backupFixtures'
+import {
+  createExportedNotebook,
+  insertBackupFixture,
+  readNotebook,
+  writePickedArchive,
+} from '../support/backupFixtures'
 import { writePickedImage } from '../support/fakeImageServices'
 import { createFakeRepository } from '../support/fakeRepository'
 import { writePhotoFixture } from '../support/fixtures'
@@ -67,7 +72,7 @@ describe('on a database file', () => {
   test('leaves no deleted text in the database or its write-ahead log', async () => {
     const connection = openNodeConnection(join(databaseDirectory, 'kikichoko.db'))
     const repository = await createFakeRepository({ connection })
-    await insertNotebook(repository)
+    await insertBackupFixture(repository)
     const userText = /月ノ舟|yukishiro|メロンの香り/i
     expect(userText.test(readDatabaseFiles())).toBe(true)
 

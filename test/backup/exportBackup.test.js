@@ -4,12 +4,12 @@ import { BACKUP_LIMITS } from '../../app/backup/limits'
 import { computeArchiveByteCount } from '../../app/backup/zip/zipWriter'
 import { getTodayDateString } from '../../app/domain/dates'
 import { StorageFullError } from '../../app/domain/errors'
-import { exportArchive, importArchive, insertNotebook, listUris } from '../support/backupFixtures'
+import { exportArchive, importArchive, insertBackupFixture, listUris } from '../support/backupFixtures'
 import { createFakeRepository } from '../support/fakeRepository'
 
 async function createContext() {
   const repository = await createFakeRepository()
-  return { repository, fileSystem: repository.fileSystem, ...(await insertNotebook(repository)) }
+  return { repository, fileSystem: repository.fileSystem, ...(await insertBackupFixture(repository)) }
 }
 
 async function readDocument(archive) {

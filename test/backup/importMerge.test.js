@@ -51,7 +51,7 @@ test('keeps newer entries and edits, and merges no aromas into an edited review'
 
 test('adds a review and its photo under a skipped sake', async () => {
   const { source, archive, notebook, review } = await createExportedNotebook()
-  await source.deleteReviews([review.id])
+  await source.deleteReview(review.id)
 
   const summary = await importArchive(source, archive)
 
@@ -61,7 +61,7 @@ test('adds a review and its photo under a skipped sake', async () => {
 
 test('accepts a review whose sake is only in the notebook', async () => {
   const { source, archive, notebook, review } = await createExportedNotebook()
-  await source.deleteReviews([review.id])
+  await source.deleteReview(review.id)
 
   await importArchive(source, await editDocument(archive, document => (document.sakes = [])))
 

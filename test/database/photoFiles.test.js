@@ -1,13 +1,7 @@
+import { listPhotoFilePaths } from '../../app/storage/listPhotoFilePaths'
 import { createFakeFileSystem } from '../support/fakeFileSystem'
 import { createFakeRepository } from '../support/fakeRepository'
-import {
-  createSakeFixture,
-  insertDraft,
-  insertReview,
-  insertSake,
-  listPhotoFilePaths,
-  writePhotoFixture,
-} from '../support/fixtures'
+import { createSakeFixture, insertDraft, insertReview, insertSake, writePhotoFixture } from '../support/fixtures'
 
 let repository
 let fileSystem
@@ -105,7 +99,7 @@ describe('deletion', () => {
     const sake = await insertSake(repository, { photos: [writePhoto()] })
     const review = await insertReview(repository, sake, { photos: [writePhoto()] })
 
-    await repository.deleteReviews([review.id])
+    await repository.deleteReview(review.id)
 
     expect(await listPhotoFilePaths(fileSystem)).toEqual(getFilePaths(sake.photos))
   })
@@ -113,7 +107,7 @@ describe('deletion', () => {
   test('of a draft removes its files', async () => {
     const draft = await insertDraft(repository, await insertSake(repository), { photos: [writePhoto()] })
 
-    await repository.deleteDraft(draft.id)
+    await repository.deleteDrafts([draft.id])
 
     expect(await listPhotoFilePaths(fileSystem)).toEqual([])
   })

@@ -82,14 +82,14 @@ describe('a late autosave', () => {
   test('does not delete a saved review', async () => {
     const review = await insertReview(repository, sake)
 
-    await repository.deleteDraft(review.id)
+    await repository.deleteDrafts([review.id])
 
     expect(await repository.getReview(review.id)).toEqual(review)
   })
 
   test('does not recreate a deleted draft', async () => {
     const draft = await insertDraft(repository, sake)
-    await repository.deleteReviews([draft.id])
+    await repository.deleteReview(draft.id)
 
     await repository.updateDraft(draft)
 

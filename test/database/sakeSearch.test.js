@@ -31,6 +31,7 @@ describe('by the facts of a sake', () => {
     ['the type', '純米吟醸', { brandName: 'Yukishiro', type: 'junmai_ginjo' }],
     ['the rice', 'omachi', { brandName: 'Yukishiro', riceVariety: 'Omachi' }],
     ['words in any order', 'niigata   yuki', { brandName: 'Yukishiro', prefecture: 'niigata' }],
+    ['words with punctuation', 'Yukishiro, Niigata.', { brandName: 'Yukishiro', prefecture: 'niigata' }],
     ['a literal percent sign', '%', { brandName: '100% Rice' }],
     ['a literal underscore', '_', { brandName: 'no_6' }],
     ['a typographic apostrophe', 'toji’s', { brandName: "Toji's Pick" }],

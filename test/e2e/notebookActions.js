@@ -6,7 +6,7 @@ export async function launchWithNotebook(page, notebook) {
   await launchApp(page)
   await page.evaluate(async records => {
     const repository = await globalThis.previewControls.openRepository()
-    await repository.insertImportedRecords(records, (batch, insertBatch) => insertBatch(batch))
+    await repository.insertImportedRecords(records)
   }, buildNotebookRecords(notebook))
   await relaunchApp(page)
 }

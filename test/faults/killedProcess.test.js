@@ -5,8 +5,8 @@ import { once } from 'node:events'
 import { mkdtempSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
+import { listPhotoFilePaths } from '../../app/storage/listPhotoFilePaths'
 import { openDiskNotebook } from '../support/diskNotebook'
-import { listPhotoFilePaths } from '../support/fixtures'
 
 const KILL_COUNT = Number(process.env.KILL_COUNT ?? 6)
 const SEED = Number(process.env.SEED ?? 20270110)

@@ -1,6 +1,6 @@
 import { exportBackup } from '../../app/backup/exportBackup'
 import { importBackup, inspectBackup } from '../../app/backup/importBackup'
-import { storePickedImage } from '../../app/database/storePickedImage'
+import { storePickedImage } from '../../app/storage/storePickedImage'
 import { MAX_PHOTO_COUNT } from '../../app/domain/limits'
 import { createFakeImageEncoder, writePickedImage } from '../support/fakeImageServices'
 import { createFakeRepository } from '../support/fakeRepository'
@@ -112,7 +112,7 @@ export const OPERATIONS = {
   async deleteReview({ repository, model }, step) {
     const id = selectId(model.reviews, step)
     if (!id) return
-    await repository.deleteReviews([id])
+    await repository.deleteReview(id)
     removeReview(model, id)
   },
 

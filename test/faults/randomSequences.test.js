@@ -2,8 +2,8 @@ import { array, assert, asyncProperty, constantFrom, integer, nat, option, recor
 import { AROMA_CODES } from '../../app/domain/aromaTypes'
 import { isStorageFullError } from '../../app/domain/errors'
 import { getPhotoFilePath } from '../../app/domain/photoPaths'
+import { listPhotoFilePaths } from '../../app/storage/listPhotoFilePaths'
 import { createFakeRepository } from '../support/fakeRepository'
-import { listPhotoFilePaths } from '../support/fixtures'
 import { createModel, listReferencedPhotoIds, readActualModel } from './notebookModel'
 import { OPERATIONS } from './notebookOperations'
 

@@ -1,4 +1,4 @@
-import { AROMA_CODES, AROMA_CODES_BY_FAMILY, OFF_NOTE_AROMA_CODES } from '../../app/domain/aromaTypes'
+import { AROMA_CODES, AROMA_CODES_BY_FAMILY } from '../../app/domain/aromaTypes'
 import { SCALE_VALUES, TASTING_CRITERIA } from '../../app/domain/criteria'
 import { GLOSSARY_ENTRIES } from '../../app/domain/glossaryEntries'
 import { LABEL_NUMBER_RANGES } from '../../app/domain/limits'
@@ -51,7 +51,7 @@ test.each([
   ['temperature', TEMPERATURES],
   ['criterion', CRITERION_FIELDS],
   ['aromaFamily', AROMA_FAMILIES],
-  ['aroma', OFF_NOTE_AROMA_CODES],
+  ['aroma', ['solvent', 'pickles', 'sulfur', 'musty']],
   ['field', [...TEXT_FIELDS, ...CHOICE_FIELDS, ...Object.keys(LABEL_NUMBER_RANGES)]],
 ])('the glossary section %s has an entry for every value', (section, codes) => {
   expect(codes.filter(code => !ENTRY_IDS.includes(`${section}.${code}`))).toEqual([])

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native'
+import { act, screen, waitFor } from '@testing-library/react-native'
 import { DeviceEventEmitter } from 'react-native'
 import { insertSake } from '../support/fixtures'
 import { fillField, pressTab } from '../support/formActions'
@@ -42,7 +42,8 @@ test('closes a sheet without changing the step', async () => {
 
   await pressBackButton()
 
-  expect(await screen.findByRole('tab', { name: 'Comment' })).toBeSelected()
+  await waitFor(() => expect(screen.queryByText('Photo library')).not.toBeOnTheScreen())
+  expect(screen.getByRole('tab', { name: 'Comment' })).toBeSelected()
 })
 
 test('asks before discarding changes in Sake Edit', async () => {

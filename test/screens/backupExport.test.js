@@ -1,11 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native'
 import { BACKUP_LIMITS } from '../../app/backup/limits'
-import { insertNotebook, listUris, pauseFileOperation } from '../support/backupFixtures'
+import { insertBackupFixture, listUris, pauseFileOperation } from '../support/backupFixtures'
 import { createTestContext, pressButton, renderApp } from '../support/renderApp'
 
 async function renderExportScreen(format = 'zip') {
   const context = await createTestContext()
-  const records = await insertNotebook(context.repository)
+  const records = await insertBackupFixture(context.repository)
   await renderApp(context.services, { name: 'Settings' }, { name: 'BackupExport', params: { format } })
   return { ...context, ...records, fileSystem: context.services.fileSystem }
 }

@@ -3,7 +3,7 @@ import {
   createExportedNotebook,
   EMPTY_NOTEBOOK,
   importArchive,
-  insertNotebook,
+  insertBackupFixture,
   listUris,
   pauseFileOperation,
   readNotebook,
@@ -34,7 +34,7 @@ async function renderImportPreview() {
 
 test('acceptance check 10: export, delete all and import restore equal records and identical photo bytes', async () => {
   const { services, repository, user } = await createTestContext()
-  await insertNotebook(repository)
+  await insertBackupFixture(repository)
   const notebook = await readNotebook(repository)
   await renderApp(services, { name: 'Settings' })
 
@@ -69,7 +69,7 @@ test('previews the counts before anything is added', async () => {
 test('reports what was added and skipped', async () => {
   const { services, repository, archive, review } = await renderImportScreen()
   await importArchive(repository, archive)
-  await repository.deleteReviews([review.id])
+  await repository.deleteReview(review.id)
   await chooseFile(services, archive)
 
   await pressButton('Add to my notebook')

@@ -81,7 +81,7 @@ test('explains that one review cannot be compared', async () => {
 
 test('falls back to the latest reviews when a chosen one has been deleted', async () => {
   const { services, repository, sakeId, reviewIds } = await arrangeSake(FIVE_REVIEWS)
-  await repository.deleteReviews([reviewIds[0]])
+  await repository.deleteReview(reviewIds[0])
 
   await renderApp(services, { name: 'Compare', params: { sakeId, reviewIds: reviewIds.slice(0, 2) } })
 
@@ -128,4 +128,21 @@ describe('review picker', () => {
 
     expect(await screen.findByRole('checkbox', { name: /^1 Mar/ })).not.toBeChecked()
   })
+})
+
+test('shows the values of a review after it is edited', async () => {
+  const { services, sakeId, reviewIds } = await arrangeSake([{ sweetness: 2 }, { sweetness: 4 }])
+  await renderApp(
+    services,
+    { name: 'Compare', params: { sakeId } },
+    { name: 'ReviewEdit', params: { sakeId, reviewId: reviewIds[1] } },
+  )
+  await pressControl('tab', 'Taste')
+  await pressControl('radio', 'Sweetness 5 of 5, Very sweet')
+  await pressButton('Save')
+  await screen.findByText('Impression')
+
+  await pressButton('Back')
+
+  expect(await findRow(/^Sweetness, differs.*Very sweet/)).toBeOnTheScreen()
 })

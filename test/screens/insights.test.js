@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native'
+import { insertDraft, insertSake } from '../support/fixtures'
 import { createReviewedSakes, insertNotebook } from '../support/notebookFixtures'
 import { createTestContext, pressButton, pressControl, renderApp } from '../support/renderApp'
 
@@ -17,8 +18,31 @@ async function renderInsights(notebook) {
 
 const findFigure = name => screen.findByRole('group', { name })
 
+test('updates the averages after a review is edited', async () => {
+  await renderInsights(createReviewedSakes(1, { sweetness: 2 }))
+  await findFigure(/2\.0/)
+  await pressControl('tab', 'Notebook')
+  await pressButton(/^Test Brand, /)
+  await pressButton(/^14 Mar 2026/)
+  await pressButton('Edit')
+  await pressControl('tab', 'Taste')
+  await pressControl('radio', 'Sweetness 5 of 5, Very sweet')
+  await pressButton('Save')
+  await screen.findByText('Impression')
+  await pressButton('Back')
+  await pressButton('Back')
+
+  await pressControl('tab', 'Insights')
+
+  expect(await findFigure(/5\.0/)).toBeOnTheScreen()
+})
+
 test('shows the empty state while there are only drafts', async () => {
-  await renderInsights(createReviewedSakes(1, { sweetness: 2, status: 'draft' }))
+  const { services, repository } = await createTestContext()
+  await insertDraft(repository, await insertSake(repository))
+  await renderApp(services)
+
+  await pressControl('tab', 'Insights')
 
   expect(await screen.findByText('Nothing to look back on yet')).toBeOnTheScreen()
 })

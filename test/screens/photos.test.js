@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native'
+import { listPhotoFilePaths } from '../../app/storage/listPhotoFilePaths'
 import { writePickedImage } from '../support/fakeImageServices'
-import { insertReview, insertSake, listPhotoFilePaths, writePhotoFixture } from '../support/fixtures'
+import { insertDraft, insertReview, insertSake, writePhotoFixture } from '../support/fixtures'
 import { addPhotoFrom, fillField, pressTab } from '../support/formActions'
 import { createTestContext, pressButton, relaunchApp, renderApp } from '../support/renderApp'
 
@@ -134,6 +135,38 @@ describe('arranging', () => {
 
     await screen.findByText('Test Brand')
     expect(await listPhotoFilePaths(fileSystem)).toEqual([sake.photos[0].filePath])
+  })
+
+  test('discarding cancels a Save that waits for a photo', async () => {
+    const finishEncoding = delayNextEncoding()
+    const sake = await renderSakeEdit(1)
+    await fillField('Brand name', 'Renamed')
+    await addPhotoFrom('Camera')
+    await pressButton('Save')
+    await pressButton('Close')
+    await pressButton('Discard')
+
+    await finishEncoding()
+
+    await waitFor(async () => expect(await listPhotoFilePaths(fileSystem)).toEqual([sake.photos[0].filePath]))
+    expect(await repository.getSake(sake.id)).toEqual(sake)
+  })
+
+  test('a photo that finishes after its draft was closed does not write the draft', async () => {
+    const finishEncoding = delayNextEncoding()
+    const draft = await insertDraft(repository, await insertSake(repository), { comment: 'Old', stepIndex: 4 })
+    await renderApp(services, { name: 'ReviewEdit', params: { sakeId: draft.sakeId, reviewId: draft.id } })
+    await addPhotoFrom('Camera')
+    await screen.findByText('Adding 1 of 1')
+    await pressButton('Close')
+    await pressButton('Discard')
+    await screen.findByText('Draft')
+    await repository.updateDraft({ ...draft, comment: 'New' })
+
+    await finishEncoding()
+
+    await waitFor(() => expect(fileSystem.files.size).toBe(0))
+    expect(await repository.getReview(draft.id)).toMatchObject({ comment: 'New', photos: [] })
   })
 
   test('discarding deletes a photo that finishes afterwards', async () => {

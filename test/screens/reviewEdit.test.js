@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { getTodayDateString } from '../../app/domain/dates'
 import { insertDraft, insertReview, insertSake } from '../support/fixtures'
-import { changeAppState, fillField, pressRadio, pressTab } from '../support/formActions'
+import { changeAppState, delayWrites, fillField, pressRadio, pressTab } from '../support/formActions'
 import { createTestContext, pressButton, relaunchApp, renderApp } from '../support/renderApp'
 
 const DRY = 'Sweetness 2 of 5, Dry'
@@ -147,6 +147,27 @@ describe('draft', () => {
     await pressButton('Close')
 
     expect(await screen.findByText('Draft')).toBeOnTheScreen()
+  })
+
+  test('is kept when it is reopened with only a date', async () => {
+    const draft = await insertDraft(repository, sake, { sweetness: null })
+
+    await renderReviewEdit('Color', draft)
+
+    await expectStoredReviews([{ id: draft.id, tastedOn: draft.tastedOn }])
+  })
+
+  test('is closed only once by a double tap', async () => {
+    await renderApp(services, { name: 'SakeDetail', params: { sakeId: sake.id } })
+    await pressButton('Add review')
+    await fillField('Place', 'Home')
+    const finishWrites = delayWrites(services.connection)
+
+    await pressButton('Close')
+    await pressButton('Close')
+    await finishWrites()
+
+    expect(await screen.findByRole('button', { name: 'Delete draft' })).toBeOnTheScreen()
   })
 
   test('reopens at its step', async () => {

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { insertSake } from '../support/fixtures'
-import { fillField, pressCheckbox, pressRadio } from '../support/formActions'
+import { delayWrites, fillField, pressCheckbox, pressRadio } from '../support/formActions'
 import { createTestContext, pressButton, relaunchApp, renderApp } from '../support/renderApp'
 
 let services
@@ -97,6 +97,15 @@ describe('fields', () => {
     expect(screen.getByText(/^Label notes is full/)).toBeOnTheScreen()
     expect(screen.getByLabelText('Alcohol')).toHaveDisplayValue('15-16')
   })
+})
+
+test('a hint opens its glossary entry and keeps the typed text', async () => {
+  await renderNewSake('Half typ')
+
+  await pressButton(/^精米歩合/)
+
+  expect(await screen.findByText('See also')).toBeOnTheScreen()
+  expect(screen.getByLabelText('Brand name', { includeHiddenElements: true })).toHaveDisplayValue('Half typ')
 })
 
 describe('suggestions', () => {
@@ -206,13 +215,11 @@ describe('faults', () => {
 
   test('creates one record on a double tap', async () => {
     await renderNewSake()
-    const { promise: slowDisk, resolve: finishWrite } = Promise.withResolvers()
-    const { withTransactionAsync } = services.connection
-    services.connection.withTransactionAsync = task => slowDisk.then(() => withTransactionAsync(task))
+    const finishWrites = delayWrites(services.connection)
 
     await pressButton('Save')
     await pressButton('Save')
-    finishWrite()
+    await finishWrites()
 
     await screen.findByText('0 reviews')
     expect(await repository.listSakes()).toHaveLength(1)

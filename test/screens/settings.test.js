@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native'
-import { EMPTY_NOTEBOOK, insertNotebook, readNotebook } from '../support/backupFixtures'
+import { EMPTY_NOTEBOOK, insertBackupFixture, readNotebook } from '../support/backupFixtures'
 import { createTestContext, pressButton, pressControl, relaunchApp, renderApp } from '../support/renderApp'
 
 async function renderSettings(preferences) {
   const context = await createTestContext({ preferences: { isAgeConfirmed: true, ...preferences } })
-  await insertNotebook(context.repository)
+  await insertBackupFixture(context.repository)
   await renderApp(context.services, { name: 'Settings' })
   return context
 }

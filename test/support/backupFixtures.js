@@ -7,7 +7,7 @@ import { insertDraft, insertReview, insertSake, writePhotoFixture } from './fixt
 export const EMPTY_NOTEBOOK = { sakes: [], reviews: [], photos: [], photoBytes: {} }
 
 /** Adds 2 sakes, 2 saved reviews, a draft and 3 photos, and returns the first `sake` and its first `review`. */
-export async function insertNotebook(repository) {
+export async function insertBackupFixture(repository) {
   const writePhoto = () => writePhotoFixture(repository.fileSystem)
   const sake = await insertSake(repository, {
     brandName: '月ノ舟',
@@ -41,10 +41,10 @@ export async function exportArchive(repository, options) {
   return repository.fileSystem.files.get(uri)
 }
 
-/** Returns the `source` repository that insertNotebook filled, its `notebook`, and its exported `archive`. */
+/** Returns the `source` repository that insertBackupFixture filled, its `notebook`, and its exported `archive`. */
 export async function createExportedNotebook() {
   const source = await createFakeRepository()
-  const records = await insertNotebook(source)
+  const records = await insertBackupFixture(source)
   return { ...records, source, notebook: await readNotebook(source), archive: await exportArchive(source) }
 }
 

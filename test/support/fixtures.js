@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { getPhotoFilePath, PHOTO_DIRECTORY } from '../../app/domain/photoPaths'
+import { getPhotoFilePath } from '../../app/domain/photoPaths'
 
 export function createSakeFixture(overrides) {
   return { id: randomUUID(), brandName: 'Test Brand', ...overrides }
@@ -37,10 +37,4 @@ export function writePhotoFixture(fileSystem) {
   const jpegBytes = Uint8Array.of(0xff, 0xd8, ...Buffer.from(id), 0xff, 0xd9)
   fileSystem.files.set(fileSystem.getDocumentUri(filePath), jpegBytes)
   return { id, filePath, width: 1200, height: 1600, createdAt: '2026-03-14T12:00:00.000Z' }
-}
-
-/** Returns the sorted paths, relative to the document directory, of the files in the photo directory. */
-export async function listPhotoFilePaths(fileSystem) {
-  const fileNames = await fileSystem.listFileNames(fileSystem.getDocumentUri(PHOTO_DIRECTORY))
-  return fileNames.map(fileName => `${PHOTO_DIRECTORY}/${fileName}`).sort()
 }

@@ -27,3 +27,11 @@ export function changeAppState(state) {
     .map(([, listener]) => listener)
   return act(async () => listeners.forEach(listener => listener(state)))
 }
+
+/** Holds back every transaction, as a slow disk does, and returns the function that lets them run. */
+export function delayWrites(connection) {
+  const { promise, resolve } = Promise.withResolvers()
+  const { withTransactionAsync } = connection
+  connection.withTransactionAsync = task => promise.then(() => withTransactionAsync(task))
+  return () => act(async () => resolve())
+}

@@ -21,7 +21,7 @@ export function buildNotebookRecords(notebook) {
 /** Writes `notebook` in one transaction and returns its records. */
 export async function insertNotebook(repository, notebook) {
   const records = buildNotebookRecords(notebook)
-  await repository.insertImportedRecords(records, (batch, insertBatch) => insertBatch(batch))
+  await repository.insertImportedRecords(records)
   return records
 }
 

@@ -24,7 +24,7 @@ export function ExportIntroduction({ format, onCreate }) {
   if ((isBackup ? sakeCount : reviewCount) === 0) {
     return (
       <MessageState title={t('backup.export.emptyTitle')} message={t(`backup.export.${format}.emptyMessage`)}>
-        <Button label={t('common.errors.renderAction')} onPress={navigation.popToTop} />
+        <Button label={t('common.backToNotebook')} onPress={navigation.popToTop} />
       </MessageState>
     )
   }

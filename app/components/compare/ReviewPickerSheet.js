@@ -5,6 +5,7 @@ import { useServices } from '../../context/ServicesContext'
 import { toggleItem } from '../../domain/arrays'
 import { MAX_COMPARED_REVIEW_COUNT, MIN_COMPARED_REVIEW_COUNT } from '../../domain/comparison'
 import { formatDate, formatTemperature, joinDetails } from '../../domain/labels'
+import { REVIEW_PAGE_SIZE } from '../../domain/limits'
 import { usePageLimit } from '../../hooks/usePageLimit'
 import { useRepositoryQuery } from '../../hooks/useRepositoryQuery'
 import { SPACING } from '../../style/tokens'
@@ -15,7 +16,6 @@ import { OptionRow } from '../core/OptionRow'
 import { Sheet } from '../core/Sheet'
 import { Text } from '../core/Text'
 
-const PAGE_SIZE = 30
 const COUNT_LIMITS = { minCount: MIN_COMPARED_REVIEW_COUNT, maxCount: MAX_COMPARED_REVIEW_COUNT }
 
 /**
@@ -27,7 +27,7 @@ export function ReviewPickerSheet({ sakeId, reviewIds, isVisible, onConfirm, onD
   const { haptics } = useServices()
   const [editedIds, setEditedIds] = useState(null)
   const [isLimitNoticeVisible, setIsLimitNoticeVisible] = useState(false)
-  const { limit, extendLimit } = usePageLimit(PAGE_SIZE)
+  const { limit, extendLimit } = usePageLimit(REVIEW_PAGE_SIZE)
   const query = useRepositoryQuery(
     useCallback(repository => repository.listReviews(sakeId, { status: 'saved', limit }), [limit, sakeId]),
   )

@@ -1,12 +1,12 @@
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, StyleSheet, View } from 'react-native'
-import { useKeyboardState } from 'react-native-keyboard-controller'
 import { Modal, Portal, useTheme } from 'react-native-paper'
 import { useReducedMotion } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useModalRegistration } from '../../context/ModalContext'
 import { useAnnouncement } from '../../hooks/useAnnouncement'
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight'
 import { SPACING } from '../../style/tokens'
 
 // PaperProvider ignores the reduced motion setting when it is given a theme, and overwrites that theme's scale.
@@ -20,7 +20,7 @@ export function ModalSurface({ isVisible, title, onDismiss, isBottomAligned = fa
   const { t } = useTranslation()
   const { colors } = useTheme()
   const insets = useSafeAreaInsets()
-  const keyboardHeight = useKeyboardState(state => (isVisible && state.isVisible ? state.height : 0))
+  const keyboardHeight = useKeyboardHeight()
   const isMotionReduced = useReducedMotion()
   useModalRegistration(isVisible)
   useAnnouncement(isVisible && title)

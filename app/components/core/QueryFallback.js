@@ -33,7 +33,7 @@ export function QueryFallback({ query, recordType, bottomClearance }) {
       title={t(`${recordType}.notFound.title`)}
       message={t(`${recordType}.notFound.message`)}
     >
-      <Button label={t('common.errors.renderAction')} onPress={navigation.popToTop} />
+      <Button label={t('common.backToNotebook')} onPress={navigation.popToTop} />
     </MessageState>
   )
 }

@@ -7,7 +7,7 @@ export function DiscardDialog({ leaveGuard, message, onDiscard }) {
 
   async function discardAndLeave() {
     await onDiscard()
-    leaveGuard.leave(leaveGuard.blockedAction)
+    leaveGuard.dispatchUnguarded(leaveGuard.blockedAction)
   }
 
   return (
@@ -18,7 +18,7 @@ export function DiscardDialog({ leaveGuard, message, onDiscard }) {
       confirmLabel={t('common.discard.confirm')}
       cancelLabel={t('common.discard.cancel')}
       onConfirm={discardAndLeave}
-      onDismiss={leaveGuard.stay}
+      onDismiss={leaveGuard.clearBlockedAction}
     />
   )
 }

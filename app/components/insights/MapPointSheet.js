@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { FlatList, StyleSheet, View } from 'react-native'
 import { formatMapPosition } from '../../domain/flavorMapText'
 import { formatOrigin, formatType, joinDetails } from '../../domain/labels'
+import { SAKE_PAGE_SIZE } from '../../domain/limits'
 import { usePageLimit } from '../../hooks/usePageLimit'
 import { useRepositoryQuery } from '../../hooks/useRepositoryQuery'
 import { SPACING } from '../../style/tokens'
@@ -14,7 +15,6 @@ import { Text } from '../core/Text'
 import { SakeButton } from '../sake/SakeButton'
 import { MapLegendItem } from './MapLegendItem'
 
-const PAGE_SIZE = 30
 const THUMBNAIL_WIDTH = 40
 
 function SakeRow({ sake, onPress }) {
@@ -50,7 +50,7 @@ function SakeRow({ sake, onPress }) {
 export function MapPointSheet({ point, isVisible, onDismiss }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const { limit, extendLimit } = usePageLimit(PAGE_SIZE)
+  const { limit, extendLimit } = usePageLimit(SAKE_PAGE_SIZE)
   const query = useRepositoryQuery(
     useCallback(repository => repository.listMapPointSakes(point, limit), [limit, point]),
     { isLive: isVisible },

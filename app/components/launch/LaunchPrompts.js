@@ -4,22 +4,20 @@ import { useLaunchTasks } from '../../hooks/useLaunchTasks'
 import { StaleDraftsDialog } from './StaleDraftsDialog'
 import { UnsavedFormDialog } from './UnsavedFormDialog'
 
-/** Asks about unsaved edits, then about old drafts, one dialog at a time and only over the tabs. */
+/**
+ * Asks about an unsaved edit, or else about old drafts. There is one question per launch, so that the second tap of a
+ * double tap cannot answer another.
+ */
 export function LaunchPrompts() {
   const repository = useRepository()
   const navigation = useNavigation()
   const isFocused = useIsFocused()
-  const { snapshots, staleDrafts, setPrompts } = useLaunchTasks()
-  const [snapshot, ...laterSnapshots] = snapshots
+  const { snapshot, staleDrafts, closePrompt } = useLaunchTasks()
   const staleDraftIds = staleDrafts.map(draft => draft.id)
 
-  const closeSnapshotPrompt = () => setPrompts({ snapshots: laterSnapshots, staleDrafts })
-  const closeDraftPrompt = () => setPrompts({ snapshots, staleDrafts: [] })
-
-  // The remaining questions wait for the next launch, because the user may change their records in the meantime.
   function continueForm() {
     const { formType, recordId, sakeId } = snapshot
-    setPrompts({ snapshots: [], staleDrafts: [] })
+    closePrompt()
     if (formType === 'sake') navigation.navigate('SakeEdit', { sakeId: recordId })
     else navigation.navigate('ReviewEdit', { sakeId, reviewId: recordId })
   }
@@ -30,8 +28,7 @@ export function LaunchPrompts() {
       <UnsavedFormDialog
         snapshot={snapshot}
         onContinue={continueForm}
-        onDiscard={() => repository.deleteFormSnapshot(snapshot.recordId).then(closeSnapshotPrompt)}
-        onDismiss={closeSnapshotPrompt}
+        onDiscard={() => repository.deleteFormSnapshot(snapshot.recordId).then(closePrompt)}
       />
     )
   }
@@ -40,9 +37,9 @@ export function LaunchPrompts() {
   return (
     <StaleDraftsDialog
       drafts={staleDrafts}
-      onKeep={() => repository.postponeStaleDraftPrompt(staleDraftIds).then(closeDraftPrompt)}
-      onDelete={() => repository.deleteReviews(staleDraftIds).then(closeDraftPrompt)}
-      onDismiss={closeDraftPrompt}
+      onKeep={() => repository.postponeStaleDraftPrompt(staleDraftIds).then(closePrompt)}
+      onDelete={() => repository.deleteDrafts(staleDraftIds).then(closePrompt)}
+      onDismiss={closePrompt}
     />
   )
 }

@@ -10,7 +10,8 @@ function describeSnapshot(t, { formType, brandName, values }) {
   return typedName ? t('common.recovery.namedSake', { brandName: typedName }) : t('common.recovery.newSake')
 }
 
-export function UnsavedFormDialog({ snapshot, onContinue, onDiscard, onDismiss }) {
+/** It cannot be dismissed: a snapshot left for later would miss what an import adds to its record. */
+export function UnsavedFormDialog({ snapshot, onContinue, onDiscard }) {
   const { t } = useTranslation()
   const discard = useAsyncAction(onDiscard)
 
@@ -19,7 +20,6 @@ export function UnsavedFormDialog({ snapshot, onContinue, onDiscard, onDismiss }
       isVisible
       title={t('common.recovery.title')}
       message={describeSnapshot(t, snapshot)}
-      onDismiss={onDismiss}
       actions={
         <>
           <WriteErrorBanner error={discard.error} message={t('common.errors.deleteFailed')} />

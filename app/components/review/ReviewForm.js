@@ -3,11 +3,11 @@ import { FormProvider } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { REVIEW_STEPS } from '../../domain/criteria'
 import { useReviewForm } from '../../hooks/useReviewForm'
-import { Button } from '../core/Button'
 import { FormLayout } from '../core/FormLayout'
 import { Screen } from '../core/Screen'
 import { ScreenHeader } from '../core/ScreenHeader'
 import { DiscardDialog } from '../form/DiscardDialog'
+import { SaveButton } from '../form/SaveButton'
 import { ReviewFormFooter } from './ReviewFormFooter'
 import { ReviewStep } from './ReviewStep'
 import { ReviewStepTabs } from './ReviewStepTabs'
@@ -17,7 +17,7 @@ import { StepTransition } from './StepTransition'
 export function ReviewForm({ brandName, ...formOptions }) {
   const { t } = useTranslation()
   const reviewForm = useReviewForm(formOptions)
-  const { form, isSaved, stepIndex, submission } = reviewForm
+  const { form, isSaved, stepIndex } = reviewForm
   const scrollViewRef = useRef(null)
 
   useEffect(() => {
@@ -29,8 +29,8 @@ export function ReviewForm({ brandName, ...formOptions }) {
       <Screen>
         <ScreenHeader
           title={brandName}
-          onClose={reviewForm.close}
-          actions={<Button variant='text' label={t('common.save')} onPress={submission.run} />}
+          onClose={reviewForm.closeForm}
+          actions={<SaveButton recordForm={reviewForm} variant='text' label={t('common.save')} />}
         >
           <ReviewStepTabs stepIndex={stepIndex} onSelect={reviewForm.goToStep} />
         </ScreenHeader>

@@ -4,12 +4,13 @@ import { REVIEW_STEPS } from '../../domain/criteria'
 import { Banner } from '../core/Banner'
 import { Button } from '../core/Button'
 import { ButtonRow } from '../core/ButtonRow'
+import { SaveButton } from '../form/SaveButton'
 import { WriteStatus } from '../form/WriteStatus'
 
 /** `reviewForm` is from useReviewForm. */
 export function ReviewFormFooter({ reviewForm }) {
   const { t } = useTranslation()
-  const { stepIndex, goToStep, noticeCode, submission } = reviewForm
+  const { stepIndex, goToStep, noticeCode } = reviewForm
   const nextStep = REVIEW_STEPS[stepIndex + 1]
 
   return (
@@ -29,7 +30,7 @@ export function ReviewFormFooter({ reviewForm }) {
             onPress={() => goToStep(stepIndex + 1)}
           />
         ) : (
-          <Button label={t('review.edit.save')} onPress={submission.run} />
+          <SaveButton recordForm={reviewForm} label={t('review.edit.save')} />
         )}
       </ButtonRow>
     </>

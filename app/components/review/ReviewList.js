@@ -1,15 +1,10 @@
 import { useNavigation } from '@react-navigation/native'
-import { FlashList } from '@shopify/flash-list'
 import { useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useRepository } from '../../context/RepositoryContext'
 import { ConfirmDialog } from '../core/ConfirmDialog'
+import { PagedList } from '../core/PagedList'
 import { ReviewRow } from './ReviewRow'
-
-// By default FlashList keeps the first visible row in place, which would hide a review inserted above it.
-const KEEP_SCROLL_OFFSET = { disabled: true }
-
-const getReviewId = review => review.id
 
 /** A sake's `reviews` under `header`. A saved review opens its detail screen, and a draft its form. */
 export function ReviewList({ reviews, header, onEndReached }) {
@@ -29,21 +24,13 @@ export function ReviewList({ reviews, header, onEndReached }) {
   )
 
   async function deleteDraft() {
-    await repository.deleteDraft(draftToDelete.id)
+    await repository.deleteDrafts([draftToDelete.id])
     setDraftToDelete(null)
   }
 
   return (
     <>
-      <FlashList
-        data={reviews}
-        keyExtractor={getReviewId}
-        renderItem={renderRow}
-        ListHeaderComponent={header}
-        onEndReached={onEndReached}
-        onEndReachedThreshold={2}
-        maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
-      />
+      <PagedList data={reviews} renderItem={renderRow} ListHeaderComponent={header} onEndReached={onEndReached} />
       <ConfirmDialog
         isVisible={draftToDelete !== null}
         title={t('review.deleteDraftTitle')}

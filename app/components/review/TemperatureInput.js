@@ -1,15 +1,12 @@
 import { useTranslation } from 'react-i18next'
 import { formatTemperature } from '../../domain/labels'
-import { CELSIUS_BY_TEMPERATURE, TEMPERATURES } from '../../domain/vocabulary'
+import { CELSIUS_BY_TEMPERATURE, getTemperatureGroup, TEMPERATURES } from '../../domain/vocabulary'
 import { useSelectionField } from '../../hooks/useSelectionField'
 import { Text } from '../core/Text'
 import { Field } from '../form/Field'
 import { ChoiceTiles } from './ChoiceTiles'
 
-function getFigureColor(celsius) {
-  if (celsius < CELSIUS_BY_TEMPERATURE.room) return 'chart'
-  return celsius > CELSIUS_BY_TEMPERATURE.room ? 'primary' : 'textMuted'
-}
+const FIGURE_COLORS = { chilled: 'chart', warmed: 'primary' }
 
 export function TemperatureInput() {
   const { t } = useTranslation()
@@ -23,7 +20,7 @@ export function TemperatureInput() {
       label: t(`vocabulary.temperature.${temperature}`),
       accessibleLabel: formatTemperature(t, temperature),
       art: (
-        <Text variant='heading' color={getFigureColor(celsius)}>
+        <Text variant='heading' color={FIGURE_COLORS[getTemperatureGroup(temperature)] ?? 'textMuted'}>
           {celsius ? `${celsius}°C` : '?'}
         </Text>
       ),

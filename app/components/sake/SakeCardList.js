@@ -1,14 +1,9 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native'
-import { FlashList } from '@shopify/flash-list'
 import { useCallback, useEffect, useRef } from 'react'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { SPACING, TAB_BAR_CLEARANCE } from '../../style/tokens'
+import { PagedList } from '../core/PagedList'
 import { SakeCard } from './SakeCard'
-
-// By default FlashList keeps the first visible row in place, which would hide a sake inserted above it.
-const KEEP_SCROLL_OFFSET = { disabled: true }
-
-const getSakeId = sake => sake.id
 
 /** The list returns to its top when `listOptions` changes, and keeps its position when only `sakes` does. */
 export function SakeCardList({ sakes, listOptions, onEndReached }) {
@@ -29,14 +24,11 @@ export function SakeCardList({ sakes, listOptions, onEndReached }) {
   )
 
   return (
-    <FlashList
+    <PagedList
       ref={listRef}
       data={sakes}
-      keyExtractor={getSakeId}
       renderItem={renderCard}
       onEndReached={onEndReached}
-      onEndReachedThreshold={2}
-      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       keyboardDismissMode='on-drag'
       keyboardShouldPersistTaps='handled'
       contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingBottom: insets.bottom + TAB_BAR_CLEARANCE }}

@@ -3,12 +3,12 @@ import { useState } from 'react'
 import { FormProvider } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { useSakeForm } from '../../hooks/useSakeForm'
-import { Button } from '../core/Button'
 import { FormLayout } from '../core/FormLayout'
 import { Screen } from '../core/Screen'
 import { ScreenHeader } from '../core/ScreenHeader'
 import { DiscardDialog } from '../form/DiscardDialog'
 import { Field } from '../form/Field'
+import { SaveButton } from '../form/SaveButton'
 import { WriteStatus } from '../form/WriteStatus'
 import { PhotoInput } from '../photo/PhotoInput'
 import { PhotoSourceSheet } from '../photo/PhotoSourceSheet'
@@ -35,7 +35,7 @@ export function SakeForm(props) {
           footer={
             <>
               <WriteStatus recordForm={sakeForm} />
-              <Button label={t('common.save')} onPress={submission.run} />
+              <SaveButton recordForm={sakeForm} label={t('common.save')} />
             </>
           }
         >

@@ -2,11 +2,15 @@ import { upsertPhotos } from '../photoRows'
 import { upsertReviews } from '../reviewRows'
 import { upsertSakes } from '../sakeRows'
 
+function runSingleBatch(records, insertBatch) {
+  return insertBatch(records)
+}
+
 /**
  * Inserts validated records whose ids are new. `forEachBatch(records, insertBatch)` divides the work, and rolls all of
  * it back by throwing.
  */
-export async function insertImportedRecords({ connection }, { sakes, reviews, photos }, forEachBatch) {
+export async function insertImportedRecords({ connection }, { sakes, reviews, photos }, forEachBatch = runSingleBatch) {
   await forEachBatch(sakes, batch => upsertSakes(connection, batch))
   await forEachBatch(reviews, batch => upsertReviews(connection, batch))
   await forEachBatch(photos, batch => upsertPhotos(connection, batch))

@@ -45,18 +45,18 @@ export async function updateDraft(transaction, values) {
   await writeReview(transaction, { ...values, status: 'draft' })
 }
 
-export async function deleteReviews(transaction, reviewIds) {
-  for (const reviewId of reviewIds) {
-    await replaceOwnedPhotos(transaction, { ownerType: 'review', ownerId: reviewId }, [])
-    await deleteFormSnapshot(transaction, reviewId)
-    await transaction.connection.runAsync('DELETE FROM review WHERE id = ?', [reviewId])
-  }
+export async function deleteReview(transaction, reviewId) {
+  await replaceOwnedPhotos(transaction, { ownerType: 'review', ownerId: reviewId }, [])
+  await deleteFormSnapshot(transaction, reviewId)
+  await transaction.connection.runAsync('DELETE FROM review WHERE id = ?', [reviewId])
 }
 
-/** The autosave of a draft whose input has all been removed. Does nothing if it has been saved in the meantime. */
-export async function deleteDraft(transaction, reviewId) {
-  if ((await getReviewStatus(transaction.connection, reviewId)) === 'draft')
-    await deleteReviews(transaction, [reviewId])
+/** Skips any of `reviewIds` that has been saved in the meantime. */
+export async function deleteDrafts(transaction, reviewIds) {
+  for (const reviewId of reviewIds) {
+    const status = await getReviewStatus(transaction.connection, reviewId)
+    if (status === 'draft') await deleteReview(transaction, reviewId)
+  }
 }
 
 export async function postponeStaleDraftPrompt({ connection }, reviewIds) {

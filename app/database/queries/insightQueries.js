@@ -1,13 +1,12 @@
 import { AROMA_CODES } from '../../domain/aromaTypes'
 import { computeTasteProfile, MIN_LIKED_OVERALL, SCALE_TRAITS, TASTE_SCALE_FIELDS } from '../../domain/tasteProfile'
-import { CELSIUS_BY_TEMPERATURE, SAKE_TYPES } from '../../domain/vocabulary'
+import { getTemperatureGroup, SAKE_TYPES, TEMPERATURES } from '../../domain/vocabulary'
 import { AROMA_CODES_SQL } from '../reviewRows'
 import { COVER_FILE_PATH_SQL } from '../sakeRows'
 import { buildSelectList, toColumnName } from '../sql'
 
-const WARMTH_SQL = `CASE temperature ${Object.entries(CELSIUS_BY_TEMPERATURE)
-  .filter(([code]) => code !== 'room')
-  .map(([code, celsius]) => `WHEN '${code}' THEN ${celsius < CELSIUS_BY_TEMPERATURE.room ? 1 : 5}`)
+const WARMTH_SQL = `CASE temperature ${TEMPERATURES.filter(getTemperatureGroup)
+  .map(code => `WHEN '${code}' THEN ${getTemperatureGroup(code) === 'chilled' ? 1 : 5}`)
   .join(' ')} END`
 
 const RICHNESS_SQL = 'coalesce((avg(umami) + avg(aftertaste)) / 2, avg(umami), avg(aftertaste))'

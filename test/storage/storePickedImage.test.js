@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { storePickedImage } from '../../app/database/storePickedImage'
+import { storePickedImage } from '../../app/storage/storePickedImage'
 import { StorageFullError } from '../../app/domain/errors'
 import { createFakeFileSystem } from '../support/fakeFileSystem'
 import { createFakeImageEncoder, writePickedImage } from '../support/fakeImageServices'
