@@ -42,7 +42,8 @@ export function listGlossaryEntries(t, section) {
 /** Returns the Japanese that accompanies the title of `entry`: the term in English, and its reading in Japanese. */
 export function formatJapaneseTerm({ title, japanese, kana }, language) {
   if (language !== 'ja') return japanese
-  if (!title.includes(japanese)) return japanese
+  // A label's word for the same thing is bracketed, to tell it from a reading.
+  if (!title.includes(japanese)) return `（${japanese}）`
   return normalizeSearchText(japanese) === kana ? '' : kana
 }
 

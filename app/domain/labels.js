@@ -39,3 +39,10 @@ export function joinDetails(parts) {
 export function formatOrigin(t, { brewery, prefecture }) {
   return joinDetails([brewery, prefecture && formatPrefecture(t, prefecture)])
 }
+
+/** Returns the Japanese for `code` of a vocabulary `group`, to match against a bottle, or null if it is already shown. */
+export function getPrintedName(t, group, code) {
+  const key = `vocabulary.${group}.${code}`
+  const printedName = t(key, { lng: 'ja' })
+  return code === 'other' || printedName === t(key) ? null : printedName
+}

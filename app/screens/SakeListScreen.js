@@ -37,7 +37,11 @@ function SakeListContent({ sakeList }) {
             selectedCodes={prefectures}
             onChange={codes => sakeList.setFilter('prefectures', codes)}
           />
-          <SakeSortButton sortOrder={sortOrder} onChange={sakeList.setSortOrder} />
+          <SakeSortButton
+            sortOrder={sortOrder}
+            isCompact={types.length + prefectures.length > 0}
+            onChange={sakeList.setSortOrder}
+          />
         </ChipGroup>
       </View>
       {sakes.length > 0 ? (

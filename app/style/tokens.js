@@ -3,6 +3,7 @@ export const LIGHT_COLORS = {
   surface: '#efede3',
   surfaceRaised: '#ffffff',
   outline: '#dcd8c8',
+  controlOutline: '#d3cebb',
   text: '#292521',
   textMuted: '#686350',
   primary: '#a8482a',
@@ -34,6 +35,7 @@ export const DARK_COLORS = {
   surface: '#2a2722',
   surfaceRaised: '#35312b',
   outline: '#443f36',
+  controlOutline: '#635c4e',
   text: '#f2efe6',
   textMuted: '#b5ae98',
   primary: '#e8977a',
@@ -102,8 +104,21 @@ export const TEXT_VARIANTS = {
   captionBold: { fontFamily: FONT_FAMILIES.sansBold, fontSize: 12, lineHeight: 16 },
 }
 
-/** Japanese falls back to the system font, whose glyphs fill the line. These sizes match EB Garamond's visual size. */
-export const JAPANESE_FONT_SIZES = { display: 26, title: 21, heading: 18, quote: 17 }
+const SYSTEM_BOLD = { fontFamily: 'System', fontWeight: '700' }
+
+/**
+ * Japanese is set in the system font, upright. Its glyphs fill the line, so they are smaller to match EB Garamond, and
+ * they take no weight from a bold font family.
+ */
+export const JAPANESE_TEXT_VARIANTS = {
+  display: { fontSize: 26 },
+  title: { fontSize: 21 },
+  heading: { fontSize: 18 },
+  quote: { fontFamily: FONT_FAMILIES.serif, fontSize: 17 },
+  bodyBold: SYSTEM_BOLD,
+  labelBold: SYSTEM_BOLD,
+  captionBold: SYSTEM_BOLD,
+}
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 }
 export const CORNER_RADIUS = 12

@@ -101,7 +101,7 @@ test('acceptance check 8: a denied camera shows an explanation and a settings li
 
   await addPhotoFrom('Camera')
 
-  expect(await screen.findByText(/uses the camera only to photograph labels/)).toBeOnTheScreen()
+  expect(await screen.findByText(/uses the camera only to take photos/)).toBeOnTheScreen()
   await pressButton('Open settings')
   await waitFor(() => expect(services.openSystemSettings).toHaveBeenCalled())
   await pressButton('Save')

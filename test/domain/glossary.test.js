@@ -47,7 +47,7 @@ describe('entries', () => {
 test.each([
   ['type.junmai', 'en', '純米'],
   ['type.junmai', 'ja', 'じゅんまい'],
-  ['field.brewery', 'ja', '製造者'],
+  ['field.brewery', 'ja', '（製造者）'],
   ['term.kire', 'ja', ''],
 ])('accompanies %s in %s with %j', (entryId, language, expectedTerm) => {
   expect(formatJapaneseTerm(getGlossaryEntry(createI18n(language).t, entryId), language)).toBe(expectedTerm)

@@ -7,7 +7,7 @@ const WARM = { trait: 'warmth', direction: 'higher' }
 
 describe.each([
   ['no tendency', [], [], null, null],
-  ['scales', [FRAGRANT, DRY], [], 'more fragrant, drier sake', '香りが高めで、辛口寄りのお酒'],
+  ['scales', [FRAGRANT, DRY], [], 'more fragrant, drier sake', '香りが強めで、辛口寄りのお酒'],
   ['aromas', [], ['melon', 'pear'], 'sake with notes of melon and pear', 'メロンや洋梨の香りがするお酒'],
   ['the temperature', [WARM], [], 'sake served warm', 'お酒はお燗で味わうの'],
   [

@@ -49,7 +49,7 @@ test('acceptance check 8: a denied camera shows an explanation and a settings li
   await clickButton(page, 'Add photo')
   await clickButton(page, 'Camera')
 
-  await expect(page.getByRole('dialog')).toContainText('uses the camera only to photograph labels')
+  await expect(page.getByRole('dialog')).toContainText('uses the camera only to take photos')
   await clickButton(page, 'Open settings')
   await clickButton(page, 'Save')
   await expect(page.getByRole('heading', { name: 'Test Brand' })).toBeVisible()

@@ -27,7 +27,7 @@ for (const [language, locale] of Object.entries(LOCALES)) {
             await page.emulateMedia({ colorScheme })
             await waitForAnimations(page)
             const variant = `${language}-${colorScheme}-${viewport.width}x${viewport.height}`
-            await page.screenshot({ path: `screenshots/${variant}/${scene.name}.png` })
+            await page.screenshot({ path: `screenshots/${variant}/${scene.name}.png`, animations: 'disabled' })
           }
         }
       })

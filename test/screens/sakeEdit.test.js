@@ -61,8 +61,8 @@ describe('fields', () => {
   test('saves several styles', async () => {
     await renderNewSake()
 
-    await pressCheckbox('Kimoto')
-    await pressCheckbox('Unpasteurized')
+    await pressCheckbox('Kimoto 生酛')
+    await pressCheckbox('Unpasteurized 生酒')
 
     expect(await saveAndGetSake()).toMatchObject({ styleCodes: ['nama', 'kimoto'] })
   })

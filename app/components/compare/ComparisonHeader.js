@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
+import { MAX_COMPARED_REVIEW_COUNT } from '../../domain/comparison'
 import { formatTemperature } from '../../domain/labels'
 import { Text } from '../core/Text'
 import { TableRow } from './TableRow'
@@ -9,6 +10,8 @@ import { TableRow } from './TableRow'
 export function ComparisonHeader({ reviews, layout }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
+  // In four columns only some dates would wrap, which would misalign the lines below them.
+  const dateKey = reviews.length === MAX_COMPARED_REVIEW_COUNT ? 'compare.table.twoLineDate' : 'compare.table.date'
 
   return (
     <View style={[styles.header, { backgroundColor: colors.background, borderColor: colors.outline }]}>
@@ -17,9 +20,7 @@ export function ComparisonHeader({ reviews, layout }) {
         reviews={reviews}
         renderCell={review => (
           <View accessible>
-            <Text variant={`${layout.textVariant}Bold`}>
-              {t('compare.table.date', { date: new Date(review.tastedOn) })}
-            </Text>
+            <Text variant={`${layout.textVariant}Bold`}>{t(dateKey, { date: new Date(review.tastedOn) })}</Text>
             <Text variant='caption' color='textMuted'>
               {formatTemperature(t, review.temperature)}
             </Text>

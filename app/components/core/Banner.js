@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
     paddingLeft: SPACING.md,
-    paddingRight: SPACING.sm,
+    paddingRight: SPACING.md,
     borderRadius: CORNER_RADIUS,
   },
   message: { flex: 1, paddingVertical: SPACING.sm },

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native'
 import { Button as PaperButton, useTheme } from 'react-native-paper'
-import { CORNER_RADIUS, MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, SPACING, TEXT_VARIANTS } from '../../style/tokens'
+import { CORNER_RADIUS, MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '../../style/tokens'
+import { getTextStyle } from './getTextStyle'
 import { Icon } from './Icon'
 
 const VARIANTS = {
@@ -25,9 +26,9 @@ export function Button({ label, variant = 'primary', icon, onPress, style, ...pr
       icon={icon && (({ color }) => <Icon name={icon} size={20} color={color} />)}
       onPress={() => onPress()}
       maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-      style={[styles.button, props.disabled && styles.disabled, style]}
+      style={[styles.button, { borderColor: colors.controlOutline }, props.disabled && styles.disabled, style]}
       contentStyle={styles.content}
-      labelStyle={[styles.label, mode !== 'text' && !icon && styles.compactLabel]}
+      labelStyle={[getTextStyle('bodyBold', label), styles.label, mode !== 'text' && !icon && styles.compactLabel]}
       {...props}
     >
       {label}
@@ -39,6 +40,6 @@ const styles = StyleSheet.create({
   button: { borderRadius: CORNER_RADIUS },
   disabled: { opacity: 0.6 },
   content: { minHeight: MIN_TOUCH_SIZE },
-  label: { ...TEXT_VARIANTS.bodyBold, flexShrink: 1 },
+  label: { flexShrink: 1 },
   compactLabel: { marginHorizontal: SPACING.lg },
 })

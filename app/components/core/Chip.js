@@ -17,7 +17,7 @@ export function Chip({ label, role = 'button', isSelected = false, icon, trailin
   const leadingIcon = isSelected ? 'check' : icon
   const pillColors = isSelected
     ? { backgroundColor: colors.primaryContainer, borderColor: colors.primary }
-    : { borderColor: colors.outline }
+    : { borderColor: colors.controlOutline }
 
   return (
     <Touchable

@@ -11,8 +11,8 @@ import { Text } from './Text'
 
 function filterOptions(options, query) {
   const terms = parseSearchQuery(query)
-  return options.filter(({ label, detail = '', keywords = '' }) =>
-    terms.every(term => matchesTerm(buildFieldSearchText(`${label} ${detail} ${keywords}`), term)),
+  return options.filter(({ label, detail, keywords }) =>
+    terms.every(term => matchesTerm(buildFieldSearchText([label, detail, keywords].join(' ')), term)),
   )
 }
 

@@ -10,7 +10,7 @@ export function ScaleBar({ value, style }) {
   return (
     <View aria-hidden style={[styles.bar, style]}>
       {SCALE_VALUES.map(segmentValue => (
-        <View key={segmentValue} style={[styles.segment, { backgroundColor: colors.outline }]}>
+        <View key={segmentValue} style={[styles.segment, { backgroundColor: colors.controlOutline }]}>
           {value !== null && segmentValue <= value && <BarFill fraction={1} />}
         </View>
       ))}

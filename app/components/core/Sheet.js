@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { useTheme } from 'react-native-paper'
 import { SPACING } from '../../style/tokens'
 import { IconButton } from './IconButton'
 import { ModalSurface } from './ModalSurface'
@@ -11,6 +12,7 @@ import { Text } from './Text'
  */
 export function Sheet({ isVisible, title, onDismiss, isFullHeight = false, footer, children }) {
   const { t } = useTranslation()
+  const { colors } = useTheme()
 
   return (
     <ModalSurface
@@ -27,7 +29,7 @@ export function Sheet({ isVisible, title, onDismiss, isFullHeight = false, foote
         <IconButton icon='close' label={t('common.close')} onPress={onDismiss} />
       </View>
       {children}
-      <View style={styles.footer}>{footer}</View>
+      <View style={[styles.footer, footer && [styles.divider, { borderColor: colors.outline }]]}>{footer}</View>
     </ModalSurface>
   )
 }
@@ -36,6 +38,7 @@ const styles = StyleSheet.create({
   surface: { borderTopLeftRadius: SPACING.xl, borderTopRightRadius: SPACING.xl },
   fullHeight: { height: '100%' },
   header: { flexDirection: 'row', alignItems: 'center', padding: SPACING.sm, paddingLeft: SPACING.lg },
+  divider: { marginTop: SPACING.xs, borderTopWidth: 1 },
   title: { flex: 1 },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 })

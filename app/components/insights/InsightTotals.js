@@ -35,8 +35,14 @@ export function InsightTotals({ insights }) {
 
   return (
     <View style={styles.row}>
-      <Figure label={t('insights.totals.sakes')} text={t('insights.number', { value: insights.sakeCount })} />
-      <Figure label={t('insights.totals.reviews')} text={t('insights.number', { value: insights.reviewCount })} />
+      <Figure
+        label={t('insights.totals.sakes', { count: insights.sakeCount })}
+        text={t('insights.number', { value: insights.sakeCount })}
+      />
+      <Figure
+        label={t('insights.totals.reviews', { count: insights.reviewCount })}
+        text={t('insights.number', { value: insights.reviewCount })}
+      />
       <AverageFigure label={t('insights.totals.sweetness')} value={insights.averageSweetness} />
       <AverageFigure label={t('insights.totals.acidity')} value={insights.averageAcidity} />
     </View>

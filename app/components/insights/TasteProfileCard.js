@@ -75,8 +75,8 @@ export function TasteProfileCard({ profile }) {
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs },
   headline: { marginBottom: SPACING.xs },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
   rowText: { flex: 1 },
-  bullet: { width: SPACING.xs, height: SPACING.xs, borderRadius: SPACING.xs },
+  bullet: { width: SPACING.xs, height: SPACING.xs, marginTop: SPACING.sm, borderRadius: SPACING.xs },
   note: { marginTop: SPACING.xs },
 })

@@ -47,7 +47,7 @@ export function PhotoInput({ photoPicker, hasCover = false, onAdd }) {
       <PhotoGrid photos={photos} hasCover={hasCover} onPressPhoto={setSelectedIndex}>
         {photos.length < MAX_PHOTO_COUNT && <AddPhotoTile progress={progress} onPress={onAdd} />}
       </PhotoGrid>
-      {photos.length === MAX_PHOTO_COUNT && (
+      {photos.length === MAX_PHOTO_COUNT && errorCode !== 'limit' && (
         <Text variant='label' color='textMuted'>
           {t('photo.full', { maxCount: MAX_PHOTO_COUNT })}
         </Text>

@@ -51,7 +51,7 @@ export function PhotoSourceSheet({ isVisible, photoPicker, onDismiss }) {
       isVisible={isVisible}
       title={isCameraDenied ? t('photo.permission.title') : t('photo.add')}
       onDismiss={dismissSheet}
-      footer={<Banner message={camera.error && t('photo.errors.camera')} />}
+      footer={camera.error && <Banner message={t('photo.errors.camera')} />}
     >
       {isCameraDenied ? (
         <PermissionExplanation

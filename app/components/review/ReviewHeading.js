@@ -45,9 +45,9 @@ export function ReviewHeading({ review }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.lg },
   stackedHeading: { alignItems: 'flex-start', gap: SPACING.sm },
-  text: { flex: 1 },
+  text: { flex: 1, alignSelf: 'center' },
   // The longest English date fits beside the cup on a 360 dp screen.
   date: { fontSize: 28, lineHeight: 36 },
 })

@@ -10,6 +10,7 @@ import { TagList } from '../core/TagList'
 import { Text } from '../core/Text'
 import { FactLink } from './FactLink'
 
+const MAX_SINGLE_ROW_COUNT = 4
 const NUMBER_PADDING = 2
 // A number's touch target extends downward, under its caption.
 const CAPTION_OVERLAP = TEXT_VARIANTS.caption.lineHeight + NUMBER_PADDING
@@ -22,7 +23,7 @@ function NumberFacts({ sake, fields }) {
       {fields.map(field => {
         const value = formatLabelNumber(field, sake[field])
         return (
-          <View key={field} style={styles.number}>
+          <View key={field} style={fields.length > MAX_SINGLE_ROW_COUNT ? styles.gridNumber : styles.number}>
             <FactLink
               label={`${t(`sake.field.${field}.label`)}, ${value}`}
               glossaryEntryId={`field.${field}`}
@@ -95,8 +96,9 @@ export function SakeFactsCard({ sake }) {
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: 0 },
-  numbers: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, paddingVertical: SPACING.md },
+  numbers: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, paddingVertical: SPACING.md },
   number: { flexGrow: 1 },
+  gridNumber: { minWidth: '31%' },
   value: { paddingTop: NUMBER_PADDING, paddingBottom: CAPTION_OVERLAP, marginBottom: -CAPTION_OVERLAP },
   caption: { paddingBottom: NUMBER_PADDING, pointerEvents: 'none' },
   words: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
 import { useRepository } from '../../context/RepositoryContext'
+import { getPrintedName } from '../../domain/labels'
 import { MAX_LONG_TEXT_LENGTH, MAX_SHORT_TEXT_LENGTH } from '../../domain/limits'
 import { LABEL_NUMBER_FIELDS } from '../../domain/sakeForm'
 import { PREFECTURES, SAKE_TYPES } from '../../domain/vocabulary'
@@ -17,20 +18,21 @@ import { StyleField } from './StyleField'
 
 const PROPER_NAME_PROPS = { maxLength: MAX_SHORT_TEXT_LENGTH, autoCapitalize: 'words', autoCorrect: false }
 
-/** Returns the option for `code`. An English label gets the Japanese beside it, to match against the bottle. */
-function createOption(t, language, group, code) {
-  const key = `vocabulary.${group}.${code}`
-  const hasPrintedName = language === 'en' && code !== 'other'
-  return { value: code, label: t(key), detail: hasPrintedName ? t(key, { lng: 'ja' }) : undefined, keywords: code }
+function createOption(t, group, code) {
+  return {
+    value: code,
+    label: t(`vocabulary.${group}.${code}`),
+    detail: getPrintedName(t, group, code),
+    keywords: code,
+  }
 }
 
 /** The optional fields of Sake Edit. */
 export const SakeFields = memo(function SakeFields() {
-  const { t, i18n } = useTranslation()
+  const { t } = useTranslation()
   const { colors } = useTheme()
   const repository = useRepository()
   const { getValues, setValue } = useFormContext()
-  const language = i18n.resolvedLanguage
 
   async function fillPrefecture({ text: brewery }) {
     const prefecture = await repository.findBreweryPrefecture(brewery).catch(() => null)
@@ -42,7 +44,7 @@ export const SakeFields = memo(function SakeFields() {
       <SakeSelectField
         name='type'
         options={SAKE_TYPES.map(code => ({
-          ...createOption(t, language, 'type', code),
+          ...createOption(t, 'type', code),
           description: t(`glossary.type.${code}.summary`),
         }))}
       />
@@ -54,7 +56,7 @@ export const SakeFields = memo(function SakeFields() {
       />
       <SakeSelectField
         name='prefecture'
-        options={PREFECTURES.map(code => createOption(t, language, 'prefecture', code))}
+        options={PREFECTURES.map(code => createOption(t, 'prefecture', code))}
         searchPlaceholder={t('sake.edit.searchPrefecture')}
       />
       <TextField name='brandNameReading' header={getFieldHeader(t, 'brandNameReading')} {...PROPER_NAME_PROPS} />

@@ -8,7 +8,8 @@ import { OptionSheet } from '../core/OptionSheet'
 import { Text } from '../core/Text'
 import { Touchable } from '../core/Touchable'
 
-export function SakeSortButton({ sortOrder, onChange }) {
+/** `isCompact` leaves only the icon, to make room for the labels of active filters. */
+export function SakeSortButton({ sortOrder, isCompact, onChange }) {
   const { t } = useTranslation()
   const [isSheetVisible, setIsSheetVisible] = useState(false)
   const formatSortOrder = value => t(`sake.list.sortOrder.${value}`)
@@ -26,9 +27,11 @@ export function SakeSortButton({ sortOrder, onChange }) {
         style={styles.button}
       >
         <Icon name='swap-vertical' size={18} color='textMuted' />
-        <Text variant='label' color='textMuted'>
-          {formatSortOrder(sortOrder)}
-        </Text>
+        {!isCompact && (
+          <Text variant='label' color='textMuted'>
+            {formatSortOrder(sortOrder)}
+          </Text>
+        )}
       </Touchable>
       <OptionSheet
         isVisible={isSheetVisible}
@@ -44,7 +47,9 @@ export function SakeSortButton({ sortOrder, onChange }) {
 
 const styles = StyleSheet.create({
   button: {
+    minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { formatOrigin, formatType } from '../../domain/labels'
-import { SPACING } from '../../style/tokens'
+import { MIN_TOUCH_SIZE, SPACING, TEXT_VARIANTS } from '../../style/tokens'
 import { useIsLargeText } from '../../style/useIsLargeText'
 import { Text } from '../core/Text'
 import { FactLink } from './FactLink'
 
 export function SakeTitle({ sake }) {
   const { t } = useTranslation()
-  const type = formatType(t, sake.type)
+  const type = sake.type ? formatType(t, sake.type) : t('sake.detail.noType')
   const origin = formatOrigin(t, sake)
   const isStacked = useIsLargeText()
 
@@ -23,10 +23,7 @@ export function SakeTitle({ sake }) {
         </Text>
       )}
       <View style={!isStacked && styles.facts}>
-        <FactLink
-          label={`${t('sake.field.type.label')}, ${type}`}
-          glossaryEntryId={sake.type ? `type.${sake.type}` : 'field.type'}
-        >
+        <FactLink label={type} glossaryEntryId={sake.type ? `type.${sake.type}` : 'field.type'}>
           <Text variant={sake.type ? 'labelBold' : 'label'} color={sake.type ? 'primary' : 'textMuted'}>
             {type}
           </Text>
@@ -48,6 +45,6 @@ export function SakeTitle({ sake }) {
 }
 
 const styles = StyleSheet.create({
-  facts: { flexDirection: 'row', gap: SPACING.md, marginVertical: -SPACING.sm },
-  origin: { flex: 1, paddingVertical: SPACING.sm },
+  facts: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md, marginVertical: -SPACING.sm },
+  origin: { flex: 1, paddingVertical: (MIN_TOUCH_SIZE - TEXT_VARIANTS.label.lineHeight) / 2 },
 })

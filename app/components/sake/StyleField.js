@@ -1,6 +1,7 @@
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { toggleItem } from '../../domain/arrays'
+import { getPrintedName } from '../../domain/labels'
 import { STYLE_CODES } from '../../domain/vocabulary'
 import { Chip } from '../core/Chip'
 import { ChipGroup } from '../core/ChipGroup'
@@ -18,7 +19,7 @@ export function StyleField() {
           <Chip
             key={code}
             role='checkbox'
-            label={t(`vocabulary.style.${code}`)}
+            label={[t(`vocabulary.style.${code}`), getPrintedName(t, 'style', code)].filter(Boolean).join(' ')}
             isSelected={value.includes(code)}
             onPress={() => onChange(toggleItem(value, code))}
           />

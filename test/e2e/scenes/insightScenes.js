@@ -20,9 +20,10 @@ async function openSimulatedInsights(context, sakeCount, reviewsPerSake) {
   await openInsights(context)
 }
 
-async function openMapPoint({ page, t }) {
-  const points = page.getByRole('group', { name: t('insights.map.title') }).getByRole('button')
-  await points.nth(Math.floor((await points.count()) / 2)).click()
+/** Opens the middle point, or the first whose name matches `name`. */
+async function openMapPoint({ page, t }, name) {
+  const points = page.getByRole('group', { name: t('insights.map.title') }).getByRole('button', { name })
+  await points.nth(name ? 0 : Math.floor((await points.count()) / 2)).click()
   await page.getByRole('dialog').waitFor()
 }
 
@@ -61,7 +62,7 @@ export const INSIGHT_SCENES = [
     name: 'insights-map-point-long',
     async open(context) {
       await openSimulatedInsights(context, 500, 2)
-      await openMapPoint(context)
+      await openMapPoint(context, /\d\d/)
     },
   },
   {

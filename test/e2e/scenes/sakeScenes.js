@@ -28,6 +28,12 @@ async function openListWithFault({ page }, faultName) {
   await relaunchApp(page)
 }
 
+async function openTypeFilter({ page, t, language }) {
+  await openList({ page, language })
+  await clickButton(page, t('sake.field.type.label'))
+  await page.getByRole('checkbox', { name: new RegExp(`^${t('vocabulary.type.junmai_ginjo')}`) }).click()
+}
+
 async function openEmptyForm(context) {
   await launchApp(context.page)
   await openNewSakeForm(context)
@@ -84,10 +90,13 @@ const LIST_SCENES = [
   },
   {
     name: 'list-filter-sheet',
+    open: openTypeFilter,
+  },
+  {
+    name: 'list-filtered',
     async open(context) {
-      await openList(context)
-      await clickButton(context.page, context.t('sake.field.type.label'))
-      await clickControl(context.page, 'checkbox', `${context.t('vocabulary.type.junmai_ginjo')}, 3`)
+      await openTypeFilter(context)
+      await clickButton(context.page, context.t('common.done'))
     },
   },
   {
@@ -128,6 +137,9 @@ const EDIT_SCENES = [
       await openList(context)
       await openNewSakeForm(context)
       await getTextBox(context.page, context.t('sake.field.brewery.label')).focus()
+      await context.page
+        .getByRole('button', { name: /Takamine|高嶺/ })
+        .evaluate(chip => chip.scrollIntoView({ block: 'center' }))
     },
   },
   {
@@ -178,6 +190,7 @@ const DETAIL_SCENES = [
   { name: 'sake-detail', open: openSampleSake, hasLongContent: true },
   {
     name: 'sake-detail-draft',
+    hasLongContent: true,
     async open(context) {
       await openList(context)
       await clickSakeCard(context.page, '月ノ舟')
