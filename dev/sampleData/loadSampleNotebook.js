@@ -14,24 +14,33 @@ function localizeRecord(record, language) {
   return Object.fromEntries(Object.entries(record).map(([field, value]) => [field, value[language] ?? value]))
 }
 
-async function writeLabelPhoto(fileSystem, id, { bytes, width, height }) {
-  const filePath = getPhotoFilePath(id)
+async function drawLabelPhoto(id, sake, label, side) {
+  return {
+    id,
+    filePath: getPhotoFilePath(id),
+    createdAt: getCurrentTimestamp(),
+    ...(await drawLabel(sake, label, side)),
+  }
+}
+
+async function writePhotoFile(fileSystem, { filePath, bytes }) {
   const writer = await fileSystem.openWriter(fileSystem.getDocumentUri(filePath))
   await writer.write(bytes)
   await writer.close()
-  return { id, filePath, width, height, createdAt: getCurrentTimestamp() }
 }
 
 /** Adds a taster's notebook of invented brands and breweries, written in `language`, with dates relative to today. */
 export async function loadSampleNotebook(repository, fileSystem, language) {
   for (const [sakeIndex, { label, reviews, ...sake }] of SAMPLE_SAKES.entries()) {
     const sakeId = createSampleId(sakeIndex, 0)
-    const photos = []
-    for (const [sideIndex, side] of (label?.sides ?? []).entries()) {
-      const image = await drawLabel(sake, label, side)
-      photos.push(await writeLabelPhoto(fileSystem, createSampleId(sakeIndex, 100 + sideIndex), image))
-    }
+    const photos = await Promise.all(
+      (label?.sides ?? []).map((side, sideIndex) =>
+        drawLabelPhoto(createSampleId(sakeIndex, 100 + sideIndex), sake, label, side),
+      ),
+    )
+    // The rows go first, because the running app's orphan cleanup would delete a file that has none yet.
     await repository.saveSake({ ...localizeRecord(sake, language), id: sakeId, photos })
+    for (const photo of photos) await writePhotoFile(fileSystem, photo)
 
     for (const [reviewIndex, { daysAgo, isDraft, ...review }] of reviews.entries()) {
       const writeReview = isDraft ? repository.createDraft : repository.saveReview

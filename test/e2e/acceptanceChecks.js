@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test'
 import { callRepository, clickButton, clickControl, getVisibleText } from './previewActions'
-import { getTextBox } from './scenes/sceneActions'
+import { getTextBox } from './screenActions'
 
 // Acceptance checks 2 to 5. Each starts on the screen where the previous one ends.
 

@@ -15,7 +15,7 @@ import {
   waitForAutosave,
 } from './previewActions'
 import { expect, test } from './previewTest'
-import { clickSakeCard, getTextBox, launchWithSake } from './scenes/sceneActions'
+import { clickSakeCard, getTextBox, launchWithSake } from './screenActions'
 
 const TEST_SAKE = { brandName: 'Test Brand', brewery: 'Brewery A' }
 

@@ -10,7 +10,7 @@ import {
   setFault,
 } from './previewActions'
 import { expect, test } from './previewTest'
-import { clickFirstReviewRow, clickSakeCard, launchWithSake } from './scenes/sceneActions'
+import { clickFirstReviewRow, clickSakeCard, launchWithSake } from './screenActions'
 
 const LOCATION_TEXT = 'GPS 35.6812N 139.7671E'
 

@@ -1,7 +1,7 @@
 import { createI18n } from '../../app/i18n/createI18n'
 import { clickButton, clickControl, getVisibleText, launchApp } from './previewActions'
 import { expect, test } from './previewTest'
-import { clickScalePoint, getTextBox, openNewReview, openNewSakeForm } from './scenes/sceneActions'
+import { clickScalePoint, getTextBox, openNewReview, openNewSakeForm } from './screenActions'
 
 const { t } = createI18n('en-GB')
 

@@ -1,8 +1,5 @@
+import { clickSettingsRow } from '../backupActions'
 import { clickButton, launchApp } from '../previewActions'
-
-function clickRow(page, label) {
-  return clickButton(page, new RegExp(`^${label}`))
-}
 
 async function openAbout({ page, t }) {
   await launchApp(page)
@@ -13,7 +10,7 @@ async function openAbout({ page, t }) {
 
 async function openLicenses({ page, t }) {
   await openAbout({ page, t })
-  await clickRow(page, t('about.licenses.title'))
+  await clickSettingsRow(page, t('about.licenses.title'))
   await page.getByRole('heading', { name: t('about.licenses.fonts') }).waitFor()
 }
 
@@ -24,7 +21,7 @@ export const ABOUT_SCENES = [
     name: 'license-text',
     async open({ page, t }) {
       await openLicenses({ page, t })
-      await clickRow(page, 'EB Garamond')
+      await clickSettingsRow(page, 'EB Garamond')
       await page.getByRole('dialog').waitFor()
     },
   },

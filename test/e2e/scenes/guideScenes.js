@@ -1,7 +1,7 @@
 import { getGlossaryEntry } from '../../../app/domain/glossary'
 import { MAX_LONG_TEXT_LENGTH } from '../../../app/domain/limits'
 import { clickButton, clickControl, launchApp } from '../previewActions'
-import { clickScalePoint, getTextBox, openNewReview } from './sceneActions'
+import { clickScalePoint, getTextBox, openNewReview } from '../screenActions'
 
 async function openGuide({ page, t }) {
   await launchApp(page)

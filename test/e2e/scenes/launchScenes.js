@@ -1,5 +1,5 @@
 import { clickButton, launchApp, launchWithSampleData, relaunchApp, setFault, waitForAutosave } from '../previewActions'
-import { getTextBox, openNewSakeForm, SAMPLE_BRAND_NAMES } from './sceneActions'
+import { getTextBox, openNewSakeForm, SAMPLE_BRAND_NAMES } from '../screenActions'
 
 const FORTY_DAYS_MS = 40 * 24 * 60 * 60 * 1000
 

@@ -1,6 +1,6 @@
 import { addLibraryPhotos, createImageFile, deletePhotoFiles } from '../photoActions'
 import { clickButton, launchApp, launchWithSampleData, relaunchApp, setFault } from '../previewActions'
-import { clickSakeCard, openNewSakeForm, openSampleSake, SAMPLE_BRAND_NAMES } from './sceneActions'
+import { clickSakeCard, openNewSakeForm, openSampleSake, SAMPLE_BRAND_NAMES } from '../screenActions'
 
 async function openSourceSheet(context) {
   await launchApp(context.page)

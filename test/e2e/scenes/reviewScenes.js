@@ -9,7 +9,7 @@ import {
   openNewReview,
   openSampleSake,
   SAMPLE_BRAND_NAMES,
-} from './sceneActions'
+} from '../screenActions'
 
 async function openSampleReview(context) {
   await openSampleSake(context)

@@ -15,7 +15,7 @@ import {
   openNewSakeForm,
   openSampleSake,
   SAMPLE_BRAND_NAMES,
-} from './sceneActions'
+} from '../screenActions'
 
 async function openList({ page, language }) {
   await launchWithSampleData(page, language)

@@ -6,7 +6,7 @@ import {
   launchApp,
   launchWithSampleData,
   relaunchApp,
-} from '../previewActions'
+} from './previewActions'
 
 export const SAMPLE_BRAND_NAMES = { en: 'Yukishiro', ja: '雪代' }
 
