@@ -1,13 +1,14 @@
 import { DarkTheme, DefaultTheme } from '@react-navigation/native'
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper'
+import { configureFonts } from 'react-native-paper'
 import { DARK_COLORS, FONT_FAMILIES, LIGHT_COLORS } from './tokens'
 
-function createPaperTheme(baseTheme, colors) {
+// PaperProvider supplies the other properties. Importing MD3LightTheme or MD3DarkTheme would bundle all of Paper,
+// because its Babel plugin has no direct path for them.
+function createPaperTheme(colors, { dark }) {
   return {
-    ...baseTheme,
+    dark,
     fonts: configureFonts({ config: { fontFamily: FONT_FAMILIES.sans, fontWeight: 'normal', letterSpacing: 0 } }),
     colors: {
-      ...baseTheme.colors,
       ...colors,
       onPrimaryContainer: colors.text,
       secondary: colors.textMuted,
@@ -26,6 +27,8 @@ function createPaperTheme(baseTheme, colors) {
       surfaceDisabled: colors.outline,
       onSurfaceDisabled: colors.textMuted,
       outlineVariant: colors.outline,
+      shadow: '#000000',
+      scrim: '#000000',
       inverseSurface: colors.text,
       inverseOnSurface: colors.background,
       inversePrimary: colors.primaryContainer,
@@ -56,8 +59,8 @@ function createNavigationTheme(baseTheme, colors) {
 }
 
 export const PAPER_THEMES = {
-  light: createPaperTheme(MD3LightTheme, LIGHT_COLORS),
-  dark: createPaperTheme(MD3DarkTheme, DARK_COLORS),
+  light: createPaperTheme(LIGHT_COLORS, { dark: false }),
+  dark: createPaperTheme(DARK_COLORS, { dark: true }),
 }
 
 export const NAVIGATION_THEMES = {
