@@ -9,7 +9,8 @@ import { useInterruptionRecovery } from './useInterruptionRecovery'
 
 /**
  * Adds photos to the `photos` value of a form. `recordParams` are those of useInterruptionRecovery.
- * `progress` is `{ index, count }` while photos are processed, and `errorCode` a key under `photo.errors`.
+ * `progress` is `{ index, count }` while photos are added, with a null `count` until the picker returns.
+ * `errorCode` is a key under `photo.errors`.
  */
 export function usePhotoPicker({ form, autosaver, recordParams }) {
   const services = useServices()
@@ -41,7 +42,6 @@ export function usePhotoPicker({ form, autosaver, recordParams }) {
       setProgress({ index, count: acceptedUris.length })
       await addImage(uri).catch(error => setErrorCode(isStorageFullError(error) ? 'storageFull' : 'unreadable'))
     }
-    setProgress(null)
   }
 
   function reportFailure(error, otherErrorCode) {
@@ -50,6 +50,8 @@ export function usePhotoPicker({ form, autosaver, recordParams }) {
 
   async function runPicker(pickImages, failureCode) {
     setErrorCode(null)
+    // A picker can take seconds to return after it closes, for example while it downloads from iCloud.
+    setProgress({ index: 0, count: null })
     try {
       await repository.ensureOrphanedPhotosDeleted()
       await beginInterruption('picker')
@@ -57,6 +59,7 @@ export function usePhotoPicker({ form, autosaver, recordParams }) {
     } catch (error) {
       reportFailure(error, failureCode)
     }
+    setProgress(null)
     await endInterruption()
   }
 

@@ -73,6 +73,15 @@ describe('adding', () => {
     expect(fileSystem.files.size).toBe(5)
   })
 
+  test('shows that it waits for a slow picker', async () => {
+    services.imagePicker.pickPhotos.mockReturnValue(new Promise(() => {}))
+    await renderSakeEdit()
+
+    await addPhotoFrom('Photo library')
+
+    expect(await screen.findByText('Adding…')).toBeOnTheScreen()
+  })
+
   test('shows progress while photos are processed', async () => {
     services.imagePicker.pickPhotos.mockResolvedValue(pickImages(2))
     delayNextEncoding()

@@ -8,11 +8,15 @@ import { Text } from '../core/Text'
 import { Touchable } from '../core/Touchable'
 import { PHOTO_TILE_SIZE } from './PhotoTile'
 
+function formatProgress(t, { index, count }) {
+  return count === null ? t('photo.waiting') : t('photo.progress', { number: index + 1, count })
+}
+
 /** While `progress` is set, the tile shows it and cannot be pressed. */
 export function AddPhotoTile({ progress, onPress }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
-  const progressLabel = progress && t('photo.progress', { number: progress.index + 1, count: progress.count })
+  const progressLabel = progress && formatProgress(t, progress)
   const label = progressLabel ?? t('photo.add')
   useAnnouncement(progressLabel)
 
