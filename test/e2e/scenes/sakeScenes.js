@@ -1,12 +1,4 @@
-import {
-  callRepository,
-  clickButton,
-  clickControl,
-  launchApp,
-  launchWithSampleData,
-  relaunchApp,
-  setFault,
-} from '../previewActions'
+import { callRepository, clickButton, launchApp, launchWithSampleData, relaunchApp, setFault } from '../previewActions'
 import { createLongestRecords } from './longestText'
 import {
   clickSakeCard,
