@@ -42,7 +42,7 @@ describe('tasting guide', () => {
 
     await pressButton('Open the glossary')
 
-    expect(await screen.findByRole('heading', { name: 'Reading a label' })).toBeOnTheScreen()
+    expect(await screen.findByRole('heading', { name: 'Label and serving' })).toBeOnTheScreen()
   })
 })
 
@@ -65,7 +65,7 @@ describe('glossary', () => {
 
     await pressButton('Show all words')
 
-    expect(screen.getByRole('heading', { name: 'Reading a label' })).toBeOnTheScreen()
+    expect(screen.getByRole('heading', { name: 'Label and serving' })).toBeOnTheScreen()
   })
 })
 
