@@ -1,9 +1,8 @@
 import { useState } from 'react'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { TextBox } from '../core/TextBox'
 import { Field } from './Field'
-import { FieldError } from './FieldError'
+import { FieldTextBox } from './FieldTextBox'
 import { SuggestionChips } from './SuggestionChips'
 
 /**
@@ -14,7 +13,7 @@ import { SuggestionChips } from './SuggestionChips'
 export function TextField({ name, header, maxLength, requiredMessage, suggestions, children, ...inputProps }) {
   const { t } = useTranslation()
   const { field, fieldState } = useController({ name })
-  const { ref, value, onChange, onBlur } = field
+  const { value, onChange } = field
   const [wasFocused, setWasFocused] = useState(false)
   const triggers = { always: true, focus: wasFocused, input: wasFocused && value.trim() !== '' }
   const errorMessage =
@@ -27,18 +26,13 @@ export function TextField({ name, header, maxLength, requiredMessage, suggestion
 
   return (
     <Field {...header}>
-      <TextBox
-        ref={ref}
+      <FieldTextBox
+        field={field}
         label={header.title}
-        value={value}
-        hasError={fieldState.invalid}
-        accessibilityHint={fieldState.invalid ? errorMessage : undefined}
-        onChangeText={onChange}
+        errorMessage={fieldState.invalid ? errorMessage : undefined}
         onFocus={() => setWasFocused(true)}
-        onBlur={onBlur}
         {...inputProps}
       />
-      <FieldError message={fieldState.invalid && errorMessage} />
       {triggers[suggestions?.trigger] && (
         <SuggestionChips field={name} typedText={value} tastedOn={suggestions.tastedOn} onSelect={selectSuggestion} />
       )}

@@ -1,11 +1,9 @@
 import { useFormContext, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
 import { getTodayDateString } from '../../domain/dates'
 import { formatDate } from '../../domain/labels'
 import { MAX_BRAND_NAME_LENGTH } from '../../domain/limits'
-import { SPACING } from '../../style/tokens'
-import { Chip } from '../core/Chip'
+import { FieldAction } from '../form/FieldAction'
 import { TextField } from '../form/TextField'
 import { getFieldHeader } from './getFieldHeader'
 
@@ -35,18 +33,7 @@ export function BrandNameField({ onUnnamed }) {
       autoCapitalize='words'
       autoCorrect={false}
     >
-      {isEmpty && (
-        <Chip
-          icon='camera-outline'
-          label={t('sake.edit.cannotReadLabel')}
-          onPress={fillUnnamed}
-          style={styles.action}
-        />
-      )}
+      {isEmpty && <FieldAction icon='camera-outline' label={t('sake.edit.cannotReadLabel')} onPress={fillUnnamed} />}
     </TextField>
   )
 }
-
-const styles = StyleSheet.create({
-  action: { alignSelf: 'flex-start', marginVertical: -SPACING.xs },
-})

@@ -5,11 +5,11 @@ import { StyleSheet } from 'react-native'
 import { LABEL_NUMBER_RANGES } from '../../domain/limits'
 import { appendLabelNote, getNumberErrorCode } from '../../domain/sakeForm'
 import { SPACING } from '../../style/tokens'
-import { Chip } from '../core/Chip'
 import { Text } from '../core/Text'
-import { TextBox } from '../core/TextBox'
 import { Field } from '../form/Field'
+import { FieldAction } from '../form/FieldAction'
 import { FieldError } from '../form/FieldError'
+import { FieldTextBox } from '../form/FieldTextBox'
 import { getFieldHeader } from './getFieldHeader'
 import { SignControl } from './SignControl'
 
@@ -20,7 +20,7 @@ export function LabelNumberField({ name }) {
   const { t } = useTranslation()
   const { getValues, setValue } = useFormContext()
   const { field, fieldState } = useController({ name })
-  const { ref, value, onChange, onBlur } = field
+  const { value, onChange } = field
   const [areNotesFull, setAreNotesFull] = useState(false)
   const header = getFieldHeader(t, name)
   const { min, max, step } = LABEL_NUMBER_RANGES[name]
@@ -38,15 +38,11 @@ export function LabelNumberField({ name }) {
 
   return (
     <Field {...header}>
-      <TextBox
-        ref={ref}
+      <FieldTextBox
+        field={field}
         label={header.title}
-        value={value}
-        hasError={fieldState.invalid}
-        accessibilityHint={errorMessage}
+        errorMessage={errorMessage}
         inputMode={step === 1 ? 'numeric' : 'decimal'}
-        onChangeText={onChange}
-        onBlur={onBlur}
         trailing={
           min < 0 ? (
             <SignControl text={value} onChangeText={onChange} />
@@ -61,13 +57,7 @@ export function LabelNumberField({ name }) {
       />
       {errorCode && (
         <>
-          <FieldError message={errorMessage} />
-          <Chip
-            icon='note-plus-outline'
-            label={t('sake.edit.keepAsLabelNote')}
-            onPress={keepAsLabelNote}
-            style={styles.action}
-          />
+          <FieldAction icon='note-plus-outline' label={t('sake.edit.keepAsLabelNote')} onPress={keepAsLabelNote} />
           <FieldError message={areNotesFull && t('sake.edit.labelNotesFull')} />
         </>
       )}
@@ -77,5 +67,4 @@ export function LabelNumberField({ name }) {
 
 const styles = StyleSheet.create({
   unit: { paddingRight: SPACING.lg },
-  action: { alignSelf: 'flex-start', marginVertical: -SPACING.xs },
 })
